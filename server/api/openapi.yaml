@@ -1,0 +1,706 @@
+# Generated from base.yaml and resources/*.yaml. Do not edit.
+openapi: 3.0.3
+info:
+  title: Fallbuch
+  version: 1.0.0
+  description: |
+    The contract between the server, the app and the web platform.
+
+    `PUT /<collection>/{id}` creates or updates a record under an id that the caller chose. An update
+    names the `revision` that it is based on; a stale one answers 409 `revision_conflict`.
+
+    Every write accepts an `Idempotency-Key` header of up to 100 characters. A replay returns the first result.
+
+    A record that the caller may not read answers 404. Optional fields are omitted, never null.
+    Dates and timestamps lie in the years 1900 to 2199.
+security:
+  - accessToken: []
+paths:
+  /alerts/{id}/read:
+    post:
+      operationId: markAlertRead
+      summary: Marks an alert as read.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Success.}
+        default: {$ref: '#/components/responses/Problem'}
+  /auth/login:
+    post:
+      operationId: login
+      summary: Starts a session.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/LoginInput'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/LoginResult'}
+        default: {$ref: '#/components/responses/Problem'}
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      summary: Rotates the refresh token. The code of a 401 or 403 says why the session ended.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/RefreshInput'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/TokenPair'}
+        default: {$ref: '#/components/responses/Problem'}
+  /auth/logout:
+    post:
+      operationId: logout
+      summary: Ends the session of the refresh token.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/RefreshInput'}
+      responses:
+        '204': {description: Success.}
+        default: {$ref: '#/components/responses/Problem'}
+  /auth/ws-token:
+    post:
+      operationId: createSocketToken
+      summary: Issues a token that opens `GET /ws?token=` for 30 seconds.
+      security: [{accessToken: []}, {apiKey: []}]
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SocketToken'}
+        default: {$ref: '#/components/responses/Problem'}
+  /clients:
+    get:
+      operationId: listClients
+      summary: Lists the readable clients by id.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ClientList'}
+        default: {$ref: '#/components/responses/Problem'}
+  /clients/{id}:
+    get:
+      operationId: getClient
+      summary: Returns a client. Opening a client that one is not assigned to is audited.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Client'}
+        default: {$ref: '#/components/responses/Problem'}
+  /admin/clients/{id}:
+    put:
+      operationId: putClient
+      summary: Creates or replaces a client. Grants for covers are untouched.
+      security: [{apiKey: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ClientInput'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Client'}
+        default: {$ref: '#/components/responses/Problem'}
+  /sync:
+    get:
+      operationId: pullChanges
+      summary: Returns the next page of changes to the caller's offline records. 409 `cursor_invalid` asks for a reload without a cursor.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SyncPage'}
+        default: {$ref: '#/components/responses/Problem'}
+  /admin/changes:
+    get:
+      operationId: pullPlatformChanges
+      summary: Returns the next page of records made in the app, without messages, drafts or confidential text.
+      security: [{apiKey: []}]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ChangePage'}
+        default: {$ref: '#/components/responses/Problem'}
+  /admin/users/{id}:
+    put:
+      operationId: putUser
+      summary: Creates or updates a user. An omitted optional field keeps its value.
+      security: [{apiKey: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/UserInput'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Problem'}
+components:
+  securitySchemes:
+    accessToken: {type: http, scheme: bearer, bearerFormat: JWT}
+    apiKey: {type: http, scheme: bearer, description: The organisation's API key.}
+  parameters:
+    Id: {name: id, in: path, required: true, schema: {$ref: '#/components/schemas/Id'}}
+    Cursor: {name: cursor, in: query, schema: {type: string, maxLength: 500}}
+    Limit: {name: limit, in: query, schema: {type: integer, minimum: 1, maximum: 200, default: 50}}
+  responses:
+    Problem:
+      description: The request was refused or failed.
+      content:
+        application/problem+json:
+          schema: {$ref: '#/components/schemas/Problem'}
+  schemas:
+    Id: {type: string, format: uuid}
+    Timestamp: {type: string, format: date-time}
+    Date: {type: string, format: date}
+    Month: {type: string, pattern: '^(19|20|21)\d\d-(0[1-9]|1[0-2])$'}
+    Text: {type: string, maxLength: 2000}
+    RequiredText: {type: string, maxLength: 2000, pattern: '\S'}
+    Identifier: {type: string, maxLength: 200, pattern: '\S'}
+    Revision: {type: integer, minimum: 0, maximum: 2000000000}
+    NextCursor: {type: string, nullable: true}
+    Entity:
+      type: string
+      enum:
+        - absence
+        - alert
+        - assignment
+        - calendar_item
+        - client
+        - contact
+        - documentation
+        - file_asset
+        - message
+        - month_statement
+        - notice
+        - organisation
+        - service_quota
+        - signature
+        - task
+        - thread
+        - time_entry
+        - user
+        - vehicle
+        - vehicle_booking
+    Problem:
+      type: object
+      description: An RFC 9457 problem document. Programs branch on `code`.
+      required: [status, title, code, detail]
+      properties:
+        status: {type: integer}
+        title: {type: string}
+        code: {type: string}
+        detail: {type: string}
+        conflictingId: {$ref: '#/components/schemas/Id'}
+    AbsenceKind: {type: string, enum: [sick, vacation, other]}
+    AbsenceStatus: {type: string, enum: [requested, approved, rejected, cancelled]}
+    HalfDayPeriod: {type: string, enum: [morning, afternoon]}
+    Absence:
+      type: object
+      required: [id, userId, kind, startDate, endDate, halfDay, status, revision]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        userId: {$ref: '#/components/schemas/Id'}
+        kind: {$ref: '#/components/schemas/AbsenceKind'}
+        startDate: {$ref: '#/components/schemas/Date'}
+        endDate: {$ref: '#/components/schemas/Date'}
+        halfDay: {type: boolean}
+        halfDayPeriod: {$ref: '#/components/schemas/HalfDayPeriod'}
+        note: {type: string}
+        status: {$ref: '#/components/schemas/AbsenceStatus'}
+        decidedBy: {$ref: '#/components/schemas/Id'}
+        decidedAt: {$ref: '#/components/schemas/Timestamp'}
+        rejectionReason: {type: string}
+        coverRecipientId: {$ref: '#/components/schemas/Id'}
+        handoverNote: {type: string}
+        revision: {$ref: '#/components/schemas/Revision'}
+    AlertKind: {type: string, enum: [absence_decided, absence_requested, assignment_assigned, booking_cancelled, concern_raised, cover_requested, pool_starting_soon, statement_due, statement_reopened, task_assigned]}
+    Alert:
+      type: object
+      required: [id, userId, kind, entity, recordId, createdAt]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        userId: {$ref: '#/components/schemas/Id'}
+        kind: {$ref: '#/components/schemas/AlertKind'}
+        entity: {$ref: '#/components/schemas/Entity'}
+        recordId: {$ref: '#/components/schemas/Id'}
+        createdAt: {$ref: '#/components/schemas/Timestamp'}
+        readAt: {$ref: '#/components/schemas/Timestamp'}
+    AssignmentStatus: {type: string, enum: [scheduled, pooled, done, cancelled]}
+    Assignment:
+      type: object
+      required: [id, start, end, kind, status, revision]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        clientId: {$ref: '#/components/schemas/Id'}
+        ownerId: {$ref: '#/components/schemas/Id'}
+        start: {$ref: '#/components/schemas/Timestamp'}
+        end: {$ref: '#/components/schemas/Timestamp'}
+        kind: {type: string}
+        status: {$ref: '#/components/schemas/AssignmentStatus'}
+        postcode: {type: string}
+        town: {type: string}
+        poolReason: {type: string}
+        releasedBy: {$ref: '#/components/schemas/Id'}
+        coverRecipientId: {$ref: '#/components/schemas/Id'}
+        handoverNote: {type: string}
+        seriesId: {$ref: '#/components/schemas/Id'}
+        revision: {$ref: '#/components/schemas/Revision'}
+    Password: {type: string, maxLength: 2000, description: 12 characters to 72 bytes.}
+    LoginInput:
+      type: object
+      additionalProperties: false
+      required: [organisationCode, username, password]
+      properties:
+        organisationCode: {$ref: '#/components/schemas/Identifier'}
+        username: {$ref: '#/components/schemas/Identifier'}
+        password: {$ref: '#/components/schemas/Password'}
+        deviceName: {$ref: '#/components/schemas/Identifier'}
+    LoginResult:
+      type: object
+      required: [accessToken, refreshToken, user, organisation]
+      properties:
+        accessToken: {type: string}
+        refreshToken: {type: string}
+        user: {$ref: '#/components/schemas/User'}
+        organisation: {$ref: '#/components/schemas/Organisation'}
+    RefreshInput:
+      type: object
+      additionalProperties: false
+      required: [refreshToken]
+      properties:
+        refreshToken: {$ref: '#/components/schemas/Identifier'}
+    TokenPair:
+      type: object
+      required: [accessToken, refreshToken]
+      properties:
+        accessToken: {type: string}
+        refreshToken: {type: string}
+    SocketToken:
+      type: object
+      required: [token]
+      properties:
+        token: {type: string}
+    CalendarItemKind: {type: string, enum: [appointment, shift, assignment]}
+    CalendarItem:
+      type: object
+      required: [id, userId, kind, title, start, end, revision]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        userId: {$ref: '#/components/schemas/Id'}
+        kind: {$ref: '#/components/schemas/CalendarItemKind'}
+        title: {type: string}
+        start: {$ref: '#/components/schemas/Timestamp'}
+        end: {$ref: '#/components/schemas/Timestamp'}
+        clientId: {$ref: '#/components/schemas/Id'}
+        seriesId: {$ref: '#/components/schemas/Id'}
+        revision: {$ref: '#/components/schemas/Revision'}
+    ClientStatus: {type: string, enum: [active, closed]}
+    Client:
+      type: object
+      description: '`assignedUserIds` is `permanentUserIds` plus the users who cover. `accessExpiresAt` is set when the caller reads the client only through a cover.'
+      required: [id, orgId, fileNumber, firstName, lastName, birthDate, assignedUserIds, permanentUserIds, status]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        orgId: {$ref: '#/components/schemas/Id'}
+        fileNumber: {type: string}
+        firstName: {type: string}
+        lastName: {type: string}
+        birthDate: {$ref: '#/components/schemas/Date'}
+        assignedUserIds: {type: array, items: {$ref: '#/components/schemas/Id'}}
+        permanentUserIds: {type: array, items: {$ref: '#/components/schemas/Id'}}
+        accessExpiresAt: {$ref: '#/components/schemas/Timestamp'}
+        status: {$ref: '#/components/schemas/ClientStatus'}
+        closedOn: {$ref: '#/components/schemas/Date'}
+        street: {type: string}
+        postcode: {type: string}
+        town: {type: string}
+        custody: {type: string}
+        language: {type: string}
+        safetyNote: {type: string}
+    ClientList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Client'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+    ClientInput:
+      type: object
+      additionalProperties: false
+      required: [fileNumber, firstName, lastName, birthDate, assignedUserIds, status]
+      properties:
+        fileNumber: {$ref: '#/components/schemas/Identifier'}
+        firstName: {$ref: '#/components/schemas/Identifier'}
+        lastName: {$ref: '#/components/schemas/Identifier'}
+        birthDate: {$ref: '#/components/schemas/Date'}
+        assignedUserIds: {type: array, maxItems: 200, items: {$ref: '#/components/schemas/Id'}}
+        status: {$ref: '#/components/schemas/ClientStatus'}
+        closedOn: {$ref: '#/components/schemas/Date'}
+        street: {$ref: '#/components/schemas/Text'}
+        postcode: {$ref: '#/components/schemas/Text'}
+        town: {$ref: '#/components/schemas/Text'}
+        custody: {$ref: '#/components/schemas/Text'}
+        language: {$ref: '#/components/schemas/Text'}
+        safetyNote: {$ref: '#/components/schemas/Text'}
+    Contact:
+      type: object
+      required: [id, clientId, name, relation, revision]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        clientId: {$ref: '#/components/schemas/Id'}
+        name: {type: string}
+        relation: {type: string}
+        phone: {type: string}
+        email: {type: string}
+        revision: {$ref: '#/components/schemas/Revision'}
+    DocumentationType: {type: string, enum: [home_visit, parent_meeting, assignment, other]}
+    DocumentationStatus: {type: string, enum: [draft, signed, final]}
+    SignerRole: {type: string, enum: [parent, guardian, client, other]}
+    SignatureScope: {type: string, enum: [attendance, content]}
+    Documentation:
+      type: object
+      description: '`participants`, `bodyHtml` and `fileIds` are omitted for a caller who may not read the text.'
+      required: [id, clientId, authorId, type, occurredAt, status, version, confidential, childProtectionConcern, revision]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        clientId: {$ref: '#/components/schemas/Id'}
+        assignmentId: {$ref: '#/components/schemas/Id'}
+        authorId: {$ref: '#/components/schemas/Id'}
+        type: {$ref: '#/components/schemas/DocumentationType'}
+        occurredAt: {$ref: '#/components/schemas/Timestamp'}
+        endedAt: {$ref: '#/components/schemas/Timestamp'}
+        participants: {type: string}
+        bodyHtml: {type: string}
+        fileIds: {type: array, items: {$ref: '#/components/schemas/Id'}}
+        status: {$ref: '#/components/schemas/DocumentationStatus'}
+        finalizedAt: {$ref: '#/components/schemas/Timestamp'}
+        contentHash: {type: string}
+        version: {type: integer}
+        supersedesId: {$ref: '#/components/schemas/Id'}
+        correctionReason: {type: string}
+        confidential: {type: boolean}
+        childProtectionConcern: {type: boolean}
+        concernSummary: {type: string}
+        concernAcknowledgedAt: {$ref: '#/components/schemas/Timestamp'}
+        concernAcknowledgedBy: {$ref: '#/components/schemas/Id'}
+        revision: {$ref: '#/components/schemas/Revision'}
+    Signature:
+      type: object
+      required: [id, docId, clientId, signerName, signerRole, svgPath, signedAt, signatureScope]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        docId: {$ref: '#/components/schemas/Id'}
+        clientId: {$ref: '#/components/schemas/Id'}
+        signerName: {type: string}
+        signerRole: {$ref: '#/components/schemas/SignerRole'}
+        svgPath: {type: string}
+        signedAt: {$ref: '#/components/schemas/Timestamp'}
+        signatureScope: {$ref: '#/components/schemas/SignatureScope'}
+        voidedAt: {$ref: '#/components/schemas/Timestamp'}
+    UploadState: {type: string, enum: [queued, uploading, done, failed]}
+    FileAsset:
+      type: object
+      required: [id, name, storageKey, mime, sizeBytes, uploadedBy, createdAt, uploadState]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        clientId: {$ref: '#/components/schemas/Id'}
+        docId: {$ref: '#/components/schemas/Id'}
+        messageId: {$ref: '#/components/schemas/Id'}
+        threadId: {$ref: '#/components/schemas/Id'}
+        vehicleBookingId: {$ref: '#/components/schemas/Id'}
+        name: {type: string}
+        storageKey: {type: string}
+        mime: {type: string}
+        sizeBytes: {type: integer}
+        uploadedBy: {$ref: '#/components/schemas/Id'}
+        createdAt: {$ref: '#/components/schemas/Timestamp'}
+        uploadState: {$ref: '#/components/schemas/UploadState'}
+    VehicleBookingStatus: {type: string, enum: [booked, cancelled]}
+    Vehicle:
+      type: object
+      required: [id, orgId, label, plate, seats, active, revision]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        orgId: {$ref: '#/components/schemas/Id'}
+        label: {type: string}
+        plate: {type: string}
+        seats: {type: integer}
+        active: {type: boolean}
+        revision: {$ref: '#/components/schemas/Revision'}
+    VehicleBooking:
+      type: object
+      required: [id, vehicleId, userId, start, end, status, revision]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        vehicleId: {$ref: '#/components/schemas/Id'}
+        userId: {$ref: '#/components/schemas/Id'}
+        start: {$ref: '#/components/schemas/Timestamp'}
+        end: {$ref: '#/components/schemas/Timestamp'}
+        purpose: {type: string}
+        status: {$ref: '#/components/schemas/VehicleBookingStatus'}
+        assignmentId: {$ref: '#/components/schemas/Id'}
+        revision: {$ref: '#/components/schemas/Revision'}
+    Thread:
+      type: object
+      required: [id, memberIds, lastMessageAt, revision]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        memberIds: {type: array, items: {$ref: '#/components/schemas/Id'}}
+        title: {type: string}
+        lastMessageAt: {$ref: '#/components/schemas/Timestamp'}
+        revision: {$ref: '#/components/schemas/Revision'}
+    Message:
+      type: object
+      required: [id, threadId, senderId, text, fileIds, sentAt, readBy]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        threadId: {$ref: '#/components/schemas/Id'}
+        senderId: {$ref: '#/components/schemas/Id'}
+        text: {type: string}
+        fileIds: {type: array, items: {$ref: '#/components/schemas/Id'}}
+        sentAt: {$ref: '#/components/schemas/Timestamp'}
+        readBy: {type: array, items: {$ref: '#/components/schemas/Id'}}
+    Notice:
+      type: object
+      required: [id, orgId, authorId, title, body, publishedAt, readBy, revision]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        orgId: {$ref: '#/components/schemas/Id'}
+        authorId: {$ref: '#/components/schemas/Id'}
+        title: {type: string}
+        body: {type: string}
+        publishedAt: {$ref: '#/components/schemas/Timestamp'}
+        readBy: {type: array, items: {$ref: '#/components/schemas/Id'}}
+        revision: {$ref: '#/components/schemas/Revision'}
+    FederalState: {type: string, enum: [BB, BE, BW, BY, HB, HE, HH, MV, NI, NW, RP, SH, SL, SN, ST, TH]}
+    Holiday:
+      type: object
+      required: [date, name]
+      properties:
+        date: {$ref: '#/components/schemas/Date'}
+        name: {type: string}
+    ApiKey:
+      type: object
+      required: [apiKey]
+      properties:
+        apiKey: {type: string}
+    Organisation:
+      type: object
+      description: '`holidays` lists the public holidays from 3 years ago to 10 years ahead.'
+      required: [id, code, name, timeZone, federalState, extraDaysOff, holidays]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        code: {type: string}
+        name: {type: string}
+        timeZone: {type: string}
+        federalState: {$ref: '#/components/schemas/FederalState'}
+        extraDaysOff: {type: array, items: {$ref: '#/components/schemas/Date'}}
+        holidays: {type: array, items: {$ref: '#/components/schemas/Holiday'}}
+        street: {type: string}
+        postcode: {type: string}
+        town: {type: string}
+    OrganisationInput:
+      type: object
+      additionalProperties: false
+      required: [name, federalState]
+      properties:
+        name: {$ref: '#/components/schemas/RequiredText'}
+        federalState: {$ref: '#/components/schemas/FederalState'}
+        timeZone: {$ref: '#/components/schemas/Identifier'}
+        extraDaysOff: {type: array, maxItems: 500, items: {$ref: '#/components/schemas/Date'}}
+        street: {$ref: '#/components/schemas/Text'}
+        postcode: {$ref: '#/components/schemas/Text'}
+        town: {$ref: '#/components/schemas/Text'}
+    QuotaPeriod: {type: string, enum: [week, month, total]}
+    ServiceQuota:
+      type: object
+      required: [id, clientId, payerName, payerReference, legalBasis, validFrom, validUntil, quotaMinutes, quotaPeriod, billableActivities, roundingMinutes]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        clientId: {$ref: '#/components/schemas/Id'}
+        payerName: {type: string}
+        payerReference: {type: string}
+        legalBasis: {type: string}
+        validFrom: {$ref: '#/components/schemas/Date'}
+        validUntil: {$ref: '#/components/schemas/Date'}
+        quotaMinutes: {type: integer}
+        quotaPeriod: {$ref: '#/components/schemas/QuotaPeriod'}
+        billableActivities: {type: array, items: {$ref: '#/components/schemas/Activity'}}
+        roundingMinutes: {type: integer}
+    StatementStatus: {type: string, enum: [open, submitted, locked]}
+    MonthStatement:
+      type: object
+      required: [id, userId, month, totalMinutes, status]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        userId: {$ref: '#/components/schemas/Id'}
+        month: {$ref: '#/components/schemas/Month'}
+        totalMinutes: {type: integer}
+        status: {$ref: '#/components/schemas/StatementStatus'}
+        lockedBy: {$ref: '#/components/schemas/Id'}
+    Change:
+      type: object
+      required: [entity, id, record]
+      properties:
+        entity: {$ref: '#/components/schemas/Entity'}
+        id: {$ref: '#/components/schemas/Id'}
+        record: {type: object, x-go-type: any, description: The schema that `entity` names.}
+    Removal:
+      type: object
+      required: [entity, id]
+      properties:
+        entity: {$ref: '#/components/schemas/Entity'}
+        id: {$ref: '#/components/schemas/Id'}
+    ChangePage:
+      type: object
+      required: [changes, removals, cursor, hasMore, remainingCount]
+      properties:
+        changes: {type: array, items: {$ref: '#/components/schemas/Change'}}
+        removals: {type: array, items: {$ref: '#/components/schemas/Removal'}}
+        cursor: {type: string}
+        hasMore: {type: boolean}
+        remainingCount: {type: integer}
+    SyncPage:
+      type: object
+      required: [changes, removals, clientIds, threadIds, cursor, hasMore, remainingCount, serverTime]
+      properties:
+        changes: {type: array, items: {$ref: '#/components/schemas/Change'}}
+        removals: {type: array, items: {$ref: '#/components/schemas/Removal'}}
+        clientIds: {type: array, items: {$ref: '#/components/schemas/Id'}}
+        threadIds: {type: array, items: {$ref: '#/components/schemas/Id'}}
+        cursor: {type: string}
+        hasMore: {type: boolean}
+        remainingCount: {type: integer}
+        serverTime: {$ref: '#/components/schemas/Timestamp'}
+    SocketEvent:
+      type: object
+      required: [type]
+      properties:
+        type: {type: string, enum: [message.new, notice.new, sync.changed, user.deactivated]}
+        entity: {$ref: '#/components/schemas/Entity'}
+        id: {$ref: '#/components/schemas/Id'}
+    Task:
+      type: object
+      required: [id, userId, title, done, revision]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        userId: {$ref: '#/components/schemas/Id'}
+        title: {type: string}
+        dueAt: {$ref: '#/components/schemas/Timestamp'}
+        clientId: {$ref: '#/components/schemas/Id'}
+        done: {type: boolean}
+        revision: {$ref: '#/components/schemas/Revision'}
+    Activity: {type: string, enum: [direct_contact, indirect_work, travel, no_show, internal]}
+    TimeEntrySource: {type: string, enum: [timer, manual]}
+    TimeEntry:
+      type: object
+      description: A running timer has no `end`.
+      required: [id, userId, activity, start, breakMin, source, month, billableMinutes, revision]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        userId: {$ref: '#/components/schemas/Id'}
+        clientId: {$ref: '#/components/schemas/Id'}
+        clientFileNumber: {type: string}
+        assignmentId: {$ref: '#/components/schemas/Id'}
+        docId: {$ref: '#/components/schemas/Id'}
+        activity: {$ref: '#/components/schemas/Activity'}
+        start: {$ref: '#/components/schemas/Timestamp'}
+        end: {$ref: '#/components/schemas/Timestamp'}
+        pausedAt: {$ref: '#/components/schemas/Timestamp'}
+        breakMin: {type: integer}
+        source: {$ref: '#/components/schemas/TimeEntrySource'}
+        note: {type: string}
+        month: {$ref: '#/components/schemas/Month'}
+        billableMinutes: {type: integer}
+        revision: {$ref: '#/components/schemas/Revision'}
+    Role: {type: string, enum: [caseworker, coordinator, manager]}
+    Language: {type: string, enum: [de, en]}
+    WorkingWeekdays:
+      type: array
+      description: ISO weekdays, where 1 is Monday.
+      uniqueItems: true
+      minItems: 1
+      items: {type: integer, minimum: 1, maximum: 7}
+    LeaveCarryOver:
+      type: object
+      description: Vacation days carried into a year, by year.
+      maxProperties: 100
+      additionalProperties: {type: number, format: double, minimum: 0, maximum: 366}
+    User:
+      type: object
+      description: Only the user and coordinators receive `employment`.
+      required: [id, orgId, displayName, role, active]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        orgId: {$ref: '#/components/schemas/Id'}
+        displayName: {type: string}
+        role: {$ref: '#/components/schemas/Role'}
+        active: {type: boolean}
+        employment: {$ref: '#/components/schemas/Employment'}
+    Employment:
+      type: object
+      required: [username, weeklyMinutes, workingWeekdays, annualLeaveDays, leaveCarryOver]
+      properties:
+        username: {type: string}
+        email: {type: string}
+        weeklyMinutes: {type: integer}
+        workingWeekdays: {$ref: '#/components/schemas/WorkingWeekdays'}
+        annualLeaveDays: {type: number, format: double}
+        leaveCarryOver: {$ref: '#/components/schemas/LeaveCarryOver'}
+    UserInput:
+      type: object
+      additionalProperties: false
+      required: [username, displayName, role, active]
+      properties:
+        username: {$ref: '#/components/schemas/Identifier'}
+        displayName: {$ref: '#/components/schemas/Identifier'}
+        role: {$ref: '#/components/schemas/Role'}
+        active: {type: boolean}
+        email: {type: string, maxLength: 254, description: An empty string removes the address.}
+        password: {$ref: '#/components/schemas/Password'}
+        language: {$ref: '#/components/schemas/Language'}
+        weeklyMinutes: {type: integer, minimum: 0, maximum: 4800}
+        workingWeekdays: {$ref: '#/components/schemas/WorkingWeekdays'}
+        annualLeaveDays: {type: number, format: double, minimum: 0, maximum: 366}
+        leaveCarryOver: {$ref: '#/components/schemas/LeaveCarryOver'}

@@ -1,0 +1,50 @@
+CREATE TABLE threads (
+    id            uuid PRIMARY KEY,
+    org_id        uuid NOT NULL REFERENCES organisations,
+    title         text,
+    revision      integer NOT NULL DEFAULT 1,
+    feed_channels text[] NOT NULL GENERATED ALWAYS AS (ARRAY[id::text]) STORED,
+    UNIQUE (org_id, id)
+);
+CREATE TRIGGER publish AFTER INSERT OR UPDATE ON threads
+    FOR EACH ROW EXECUTE FUNCTION publish_row('thread');
+
+CREATE TABLE thread_members (
+    org_id          uuid NOT NULL,
+    thread_id       uuid NOT NULL,
+    user_id         uuid NOT NULL,
+    granted_version bigint NOT NULL DEFAULT 0,
+    PRIMARY KEY (thread_id, user_id),
+    FOREIGN KEY (org_id, thread_id) REFERENCES threads (org_id, id),
+    FOREIGN KEY (org_id, user_id) REFERENCES users (org_id, id)
+);
+CREATE INDEX thread_members_by_user ON thread_members (user_id, thread_id);
+CREATE TRIGGER set_granted_version BEFORE INSERT ON thread_members
+    FOR EACH ROW EXECUTE FUNCTION set_granted_version();
+CREATE TRIGGER publish AFTER INSERT OR UPDATE OR DELETE ON thread_members
+    FOR EACH ROW EXECUTE FUNCTION publish_membership('thread', 'thread_id');
+
+CREATE VIEW readable_threads AS
+SELECT member.user_id AS reader_id, threads.*
+FROM threads JOIN thread_members member ON member.thread_id = threads.id;
+
+CREATE TABLE messages (
+    id            uuid PRIMARY KEY,
+    org_id        uuid NOT NULL,
+    thread_id     uuid NOT NULL,
+    sender_id     uuid NOT NULL,
+    text          text NOT NULL,
+    file_ids      uuid[] NOT NULL DEFAULT '{}',
+    sent_at       timestamptz NOT NULL,
+    feed_channels text[] NOT NULL GENERATED ALWAYS AS (ARRAY[thread_id::text]) STORED,
+    UNIQUE (org_id, id),
+    FOREIGN KEY (org_id, thread_id) REFERENCES threads (org_id, id),
+    FOREIGN KEY (org_id, sender_id) REFERENCES users (org_id, id)
+);
+CREATE INDEX messages_by_thread ON messages (thread_id, sent_at, id);
+CREATE TRIGGER publish AFTER INSERT OR UPDATE ON messages
+    FOR EACH ROW EXECUTE FUNCTION publish_row('message');
+
+CREATE VIEW readable_messages AS
+SELECT thread.reader_id, messages.*
+FROM messages JOIN readable_threads thread ON thread.id = messages.thread_id;
