@@ -1,0 +1,6 @@
+package fleet
+
+import "fallbuch/server/internal/feature"
+
+// Module lists the sync entities and jobs of this package.
+var Module = feature.Module{}
