@@ -130,6 +130,106 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/Client'}
         default: {$ref: '#/components/responses/Problem'}
+  /vehicles/{id}:
+    put:
+      operationId: putVehicle
+      summary: Creates or updates a vehicle, for coordinators. Retiring it cancels its upcoming bookings.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/VehicleInput'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Vehicle'}
+        default: {$ref: '#/components/responses/Problem'}
+  /admin/vehicles/{id}:
+    put:
+      operationId: putAdminVehicle
+      summary: Creates or replaces a vehicle, whatever its `revision`. Retiring it cancels its upcoming bookings.
+      security: [{apiKey: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/VehicleInput'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Vehicle'}
+        default: {$ref: '#/components/responses/Problem'}
+  /vehicles/{id}/trips/{month}:
+    get:
+      operationId: getTripLog
+      summary: Returns a vehicle's trips that began in a month, for coordinators.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {name: month, in: path, required: true, schema: {$ref: '#/components/schemas/Month'}}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/TripLog'}
+        default: {$ref: '#/components/responses/Problem'}
+  /vehicle-bookings/{id}:
+    put:
+      operationId: putVehicleBooking
+      summary: Books a vehicle or changes a booking. 409 `vehicle_unavailable` names the overlapping booking in `conflictingId`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/VehicleBookingInput'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/VehicleBooking'}
+        default: {$ref: '#/components/responses/Problem'}
+  /vehicle-bookings/{id}/cancel:
+    post:
+      operationId: cancelVehicleBooking
+      summary: Cancels a booking, for its owner and coordinators.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/VehicleBooking'}
+        default: {$ref: '#/components/responses/Problem'}
+  /vehicle-bookings/{id}/return:
+    post:
+      operationId: returnVehicleBooking
+      summary: Ends a trip and frees the rest of its slot, for its owner and coordinators. A second call corrects the reading.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/VehicleReturnInput'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/VehicleBooking'}
+        default: {$ref: '#/components/responses/Problem'}
   /sync:
     get:
       operationId: pullChanges
@@ -156,6 +256,58 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/ChangePage'}
+        default: {$ref: '#/components/responses/Problem'}
+  /tasks/{id}:
+    put:
+      operationId: putTask
+      summary: Creates or updates a task. Only coordinators assign one to somebody else.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/TaskInput'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Task'}
+        default: {$ref: '#/components/responses/Problem'}
+    delete:
+      operationId: deleteTask
+      summary: Deletes a task, for its assignee and coordinators.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Success.}
+        default: {$ref: '#/components/responses/Problem'}
+  /tasks/{id}/complete:
+    post:
+      operationId: completeTask
+      summary: Marks a task as done.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Task'}
+        default: {$ref: '#/components/responses/Problem'}
+  /tasks/{id}/reopen:
+    post:
+      operationId: reopenTask
+      summary: Marks a task as open.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Task'}
         default: {$ref: '#/components/responses/Problem'}
   /admin/users/{id}:
     put:
@@ -456,10 +608,15 @@ components:
         uploadedBy: {$ref: '#/components/schemas/Id'}
         createdAt: {$ref: '#/components/schemas/Timestamp'}
         uploadState: {$ref: '#/components/schemas/UploadState'}
+    VehicleEquipment: {type: string, enum: [automatic, child_seat, electric]}
     VehicleBookingStatus: {type: string, enum: [booked, cancelled]}
+    VehicleBookingKind: {type: string, enum: [maintenance, trip]}
+    BookingCancellationReason: {type: string, enum: [coordinator, maintenance, vehicle_retired]}
+    OdometerKm: {type: integer, minimum: 0, maximum: 9999999}
     Vehicle:
       type: object
-      required: [id, orgId, label, plate, seats, active, revision]
+      description: '`odometerKm` is the latest reading, or `initialOdometerKm` before the first return.'
+      required: [id, orgId, label, plate, seats, active, equipment, revision]
       properties:
         id: {$ref: '#/components/schemas/Id'}
         orgId: {$ref: '#/components/schemas/Id'}
@@ -467,20 +624,96 @@ components:
         plate: {type: string}
         seats: {type: integer}
         active: {type: boolean}
+        location: {type: string}
+        equipment: {type: array, items: {$ref: '#/components/schemas/VehicleEquipment'}}
+        nextInspectionOn: {$ref: '#/components/schemas/Date'}
+        initialOdometerKm: {$ref: '#/components/schemas/OdometerKm'}
+        odometerKm: {$ref: '#/components/schemas/OdometerKm'}
+        revision: {$ref: '#/components/schemas/Revision'}
+    VehicleInput:
+      type: object
+      additionalProperties: false
+      required: [label, plate, seats, active]
+      properties:
+        label: {$ref: '#/components/schemas/Identifier'}
+        plate: {$ref: '#/components/schemas/Identifier'}
+        seats: {type: integer, minimum: 1, maximum: 99}
+        active: {type: boolean}
+        location: {$ref: '#/components/schemas/Text'}
+        equipment: {type: array, maxItems: 3, uniqueItems: true, items: {$ref: '#/components/schemas/VehicleEquipment'}}
+        nextInspectionOn: {$ref: '#/components/schemas/Date'}
+        initialOdometerKm: {$ref: '#/components/schemas/OdometerKm'}
         revision: {$ref: '#/components/schemas/Revision'}
     VehicleBooking:
       type: object
-      required: [id, vehicleId, userId, start, end, status, revision]
+      description: |
+        Only the owner and coordinators receive `purpose`, `assignmentId`, `calendarItemId` and `damageNote`.
+        `cancellationReason` is set when somebody other than the owner cancelled the booking. With the
+        status `booked`, a maintenance block cancelled the rest of a trip that had begun.
+      required: [id, vehicleId, userId, kind, start, end, status, revision]
       properties:
         id: {$ref: '#/components/schemas/Id'}
         vehicleId: {$ref: '#/components/schemas/Id'}
         userId: {$ref: '#/components/schemas/Id'}
+        kind: {$ref: '#/components/schemas/VehicleBookingKind'}
         start: {$ref: '#/components/schemas/Timestamp'}
         end: {$ref: '#/components/schemas/Timestamp'}
         purpose: {type: string}
         status: {$ref: '#/components/schemas/VehicleBookingStatus'}
+        cancellationReason: {$ref: '#/components/schemas/BookingCancellationReason'}
         assignmentId: {$ref: '#/components/schemas/Id'}
+        calendarItemId: {$ref: '#/components/schemas/Id'}
+        returnedAt: {$ref: '#/components/schemas/Timestamp'}
+        odometerKm: {$ref: '#/components/schemas/OdometerKm'}
+        damageNote: {type: string}
         revision: {$ref: '#/components/schemas/Revision'}
+    VehicleBookingInput:
+      type: object
+      description: |
+        `kind` defaults to `trip` and is ignored in an update. A trip lasts at most 7 days. A `maintenance`
+        block is for coordinators, has no such limit, and cancels the open trips that it overlaps.
+      additionalProperties: false
+      required: [vehicleId, start, end, purpose]
+      properties:
+        vehicleId: {$ref: '#/components/schemas/Id'}
+        kind: {$ref: '#/components/schemas/VehicleBookingKind'}
+        start: {$ref: '#/components/schemas/Timestamp'}
+        end: {$ref: '#/components/schemas/Timestamp'}
+        purpose: {$ref: '#/components/schemas/RequiredText'}
+        assignmentId: {$ref: '#/components/schemas/Id'}
+        calendarItemId: {$ref: '#/components/schemas/Id'}
+        revision: {$ref: '#/components/schemas/Revision'}
+    VehicleReturnInput:
+      type: object
+      description: '`returnedAt` defaults to now. A `damageNote` becomes a task for the coordinators.'
+      additionalProperties: false
+      required: [odometerKm]
+      properties:
+        odometerKm: {$ref: '#/components/schemas/OdometerKm'}
+        returnedAt: {$ref: '#/components/schemas/Timestamp'}
+        damageNote: {$ref: '#/components/schemas/RequiredText'}
+    Trip:
+      type: object
+      description: '`distanceKm` is counted from the previous reading, so it includes earlier trips that have none.'
+      required: [bookingId, driverName, start, end, purpose]
+      properties:
+        bookingId: {$ref: '#/components/schemas/Id'}
+        driverName: {type: string}
+        start: {$ref: '#/components/schemas/Timestamp'}
+        end: {$ref: '#/components/schemas/Timestamp'}
+        purpose: {type: string}
+        previousOdometerKm: {$ref: '#/components/schemas/OdometerKm'}
+        odometerKm: {$ref: '#/components/schemas/OdometerKm'}
+        distanceKm: {type: integer}
+        damageNote: {type: string}
+    TripLog:
+      type: object
+      required: [vehicle, month, trips, totalKm]
+      properties:
+        vehicle: {$ref: '#/components/schemas/Vehicle'}
+        month: {$ref: '#/components/schemas/Month'}
+        trips: {type: array, items: {$ref: '#/components/schemas/Trip'}}
+        totalKm: {type: integer}
     Thread:
       type: object
       required: [id, memberIds, lastMessageAt, revision]
@@ -622,11 +855,32 @@ components:
         id: {$ref: '#/components/schemas/Id'}
     Task:
       type: object
-      required: [id, userId, title, done, revision]
+      description: |
+        A task with a client is read by whoever reads that client, any other by its assignee and the
+        coordinator who assigned it. A damage report is `forCoordinators` until one of them assigns it.
+      required: [id, userId, title, done, forCoordinators, revision]
       properties:
         id: {$ref: '#/components/schemas/Id'}
         userId: {$ref: '#/components/schemas/Id'}
         title: {type: string}
+        note: {type: string}
+        dueAt: {$ref: '#/components/schemas/Timestamp'}
+        clientId: {$ref: '#/components/schemas/Id'}
+        done: {type: boolean}
+        doneAt: {$ref: '#/components/schemas/Timestamp'}
+        assignedBy: {$ref: '#/components/schemas/Id'}
+        forCoordinators: {type: boolean}
+        vehicleBookingId: {$ref: '#/components/schemas/Id'}
+        revision: {$ref: '#/components/schemas/Revision'}
+    TaskInput:
+      type: object
+      description: An omitted `userId` or `done` keeps the stored value. A new task is open and the caller's own.
+      additionalProperties: false
+      required: [title]
+      properties:
+        userId: {$ref: '#/components/schemas/Id'}
+        title: {$ref: '#/components/schemas/RequiredText'}
+        note: {$ref: '#/components/schemas/Text'}
         dueAt: {$ref: '#/components/schemas/Timestamp'}
         clientId: {$ref: '#/components/schemas/Id'}
         done: {type: boolean}
