@@ -1,9 +1,14 @@
 CREATE TABLE threads (
-    id            uuid PRIMARY KEY,
-    org_id        uuid NOT NULL REFERENCES organisations,
-    title         text,
-    revision      integer NOT NULL DEFAULT 1,
-    feed_channels text[] NOT NULL GENERATED ALWAYS AS (ARRAY[id::text]) STORED,
+    id              uuid PRIMARY KEY,
+    org_id          uuid NOT NULL REFERENCES organisations,
+    -- Derived from the two members of a direct thread. NULL for a group.
+    pair_id         uuid UNIQUE,
+    title           text CHECK (title IS NULL OR pair_id IS NULL),
+    last_sequence   integer NOT NULL DEFAULT 0,
+    -- The time of creation until the first message.
+    last_message_at timestamptz NOT NULL DEFAULT now(),
+    revision        integer NOT NULL DEFAULT 1,
+    feed_channels   text[] NOT NULL GENERATED ALWAYS AS (ARRAY[id::text]) STORED,
     UNIQUE (org_id, id)
 );
 CREATE TRIGGER publish AFTER INSERT OR UPDATE ON threads
@@ -14,6 +19,10 @@ CREATE TABLE thread_members (
     thread_id       uuid NOT NULL,
     user_id         uuid NOT NULL,
     granted_version bigint NOT NULL DEFAULT 0,
+    -- The member has read the messages with joined_sequence < sequence <= read_sequence, so a
+    -- receipt updates one row whatever the number of messages.
+    joined_sequence integer NOT NULL DEFAULT 0,
+    read_sequence   integer NOT NULL DEFAULT 0,
     PRIMARY KEY (thread_id, user_id),
     FOREIGN KEY (org_id, thread_id) REFERENCES threads (org_id, id),
     FOREIGN KEY (org_id, user_id) REFERENCES users (org_id, id)
@@ -32,6 +41,8 @@ CREATE TABLE messages (
     id            uuid PRIMARY KEY,
     org_id        uuid NOT NULL,
     thread_id     uuid NOT NULL,
+    -- 1, 2, 3, ... within the thread, in commit order.
+    sequence      integer NOT NULL,
     sender_id     uuid NOT NULL,
     text          text NOT NULL,
     file_ids      uuid[] NOT NULL DEFAULT '{}',
@@ -41,7 +52,7 @@ CREATE TABLE messages (
     FOREIGN KEY (org_id, thread_id) REFERENCES threads (org_id, id),
     FOREIGN KEY (org_id, sender_id) REFERENCES users (org_id, id)
 );
-CREATE INDEX messages_by_thread ON messages (thread_id, sent_at, id);
+CREATE UNIQUE INDEX messages_by_thread ON messages (thread_id, sequence);
 CREATE TRIGGER publish AFTER INSERT OR UPDATE ON messages
     FOR EACH ROW EXECUTE FUNCTION publish_row('message');
 
