@@ -10,7 +10,7 @@ CREATE TABLE contacts (
     feed_channels text[] NOT NULL GENERATED ALWAYS AS (ARRAY[client_id::text, 'platform']) STORED,
     FOREIGN KEY (org_id, client_id) REFERENCES clients (org_id, id)
 );
-CREATE INDEX contacts_by_client ON contacts (client_id);
+CREATE INDEX contacts_by_client ON contacts (client_id, id);
 CREATE TRIGGER publish AFTER INSERT OR UPDATE OR DELETE ON contacts
     FOR EACH ROW EXECUTE FUNCTION publish_row('contact');
 

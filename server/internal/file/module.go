@@ -1,6 +1,14 @@
 package file
 
-import "fallbuch/server/internal/feature"
+import (
+	"github.com/google/uuid"
 
-// Module lists the sync entities and jobs of this package.
-var Module = feature.Module{}
+	"fallbuch/server/internal/api"
+	"fallbuch/server/internal/feature"
+	"fallbuch/server/internal/feed"
+)
+
+// Module syncs the metadata of the readable files.
+var Module = feature.Module{SyncEntities: []feed.Entity{
+	feed.NewEntity(api.EntityFileAsset, "readable_files", ListByIDs, func(record api.FileAsset) uuid.UUID { return record.ID }),
+}}
