@@ -311,6 +311,20 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/TripLog'}
         default: {$ref: '#/components/responses/Problem'}
+  /vehicles/{id}/trips/{month}/export:
+    get:
+      operationId: exportTripLog
+      summary: Returns the same trips as an XLSX workbook in German, with the month's total. The export is audited.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {name: month, in: path, required: true, schema: {$ref: '#/components/schemas/Month'}}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema: {type: string, format: binary}
+        default: {$ref: '#/components/responses/Problem'}
   /vehicle-bookings/{id}:
     put:
       operationId: putVehicleBooking

@@ -13,10 +13,10 @@ CREATE TABLE tasks (
     -- The booking whose damage report created the task.
     vehicle_booking_id uuid,
     revision           integer NOT NULL DEFAULT 1,
-    feed_channels      text[] NOT NULL GENERATED ALWAYS AS (ARRAY[
+    feed_channels      text[] NOT NULL GENERATED ALWAYS AS (array_remove(ARRAY[
         user_id::text, assigned_by::text, client_id::text, 'platform',
         CASE WHEN vehicle_booking_id IS NOT NULL OR (client_id IS NOT NULL AND done_at IS NULL) THEN 'coordinators' END
-    ]) STORED,
+    ], NULL)) STORED,
     FOREIGN KEY (org_id, user_id) REFERENCES users (org_id, id),
     FOREIGN KEY (org_id, client_id) REFERENCES clients (org_id, id),
     FOREIGN KEY (org_id, assigned_by) REFERENCES users (org_id, id),

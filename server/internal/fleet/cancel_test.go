@@ -8,7 +8,6 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"fallbuch/server/internal/api"
-	"fallbuch/server/internal/apitest"
 )
 
 func TestCancelBooking_FreesSlot(t *testing.T) {

@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"bytes"
 	"context"
 
 	"fallbuch/server/internal/api"
@@ -35,4 +36,11 @@ func (s *Server) ReturnVehicleBooking(ctx context.Context, request api.ReturnVeh
 func (s *Server) GetTripLog(ctx context.Context, request api.GetTripLogRequestObject) (api.GetTripLogResponseObject, error) {
 	record, err := fleet.GetTripLog(ctx, s.Store, getActor(ctx), request.ID, request.Month)
 	return api.GetTripLog200JSONResponse(record), err
+}
+
+func (s *Server) ExportTripLog(ctx context.Context, request api.ExportTripLogRequestObject) (api.ExportTripLogResponseObject, error) {
+	workbook, err := fleet.ExportTripLog(ctx, s.Store, getActor(ctx), request.ID, request.Month)
+	return api.ExportTripLog200ApplicationVndOpenxmlformatsOfficedocumentSpreadsheetmlSheetResponse{
+		Body: bytes.NewReader(workbook), ContentLength: int64(len(workbook)),
+	}, err
 }
