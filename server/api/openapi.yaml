@@ -25,6 +25,88 @@ paths:
       responses:
         '204': {description: Success.}
         default: {$ref: '#/components/responses/Problem'}
+  /assignments:
+    get:
+      operationId: listAssignments
+      summary: Lists the readable assignments that overlap a range, by start.
+      security: [{accessToken: []}, {apiKey: []}]
+      parameters:
+        - $ref: '#/components/parameters/PlanningFrom'
+        - $ref: '#/components/parameters/PlanningUntil'
+        - $ref: '#/components/parameters/PlanningUserId'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AssignmentList'}
+        default: {$ref: '#/components/responses/Problem'}
+  /assignments/{id}:
+    get:
+      operationId: getAssignment
+      summary: Returns an assignment.
+      security: [{accessToken: []}, {apiKey: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Assignment'}
+        default: {$ref: '#/components/responses/Problem'}
+    put:
+      operationId: putAssignment
+      summary: Creates or moves an assignment. Only coordinators plan for others.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AssignmentInput'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Assignment'}
+        default: {$ref: '#/components/responses/Problem'}
+  /assignments/{id}/cancel:
+    post:
+      operationId: cancelAssignment
+      summary: Cancels an assignment and revokes its grant.
+      security: [{accessToken: []}, {apiKey: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Assignment'}
+        default: {$ref: '#/components/responses/Problem'}
+  /admin/assignments/{id}:
+    put:
+      operationId: putAdminAssignment
+      summary: Creates or replaces an assignment. Naming the user who released it does not undo the cover.
+      security: [{apiKey: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AdminAssignmentInput'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Assignment'}
+        default: {$ref: '#/components/responses/Problem'}
   /auth/login:
     post:
       operationId: login
@@ -83,6 +165,50 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/SocketToken'}
+        default: {$ref: '#/components/responses/Problem'}
+  /calendar-items:
+    get:
+      operationId: listCalendarItems
+      summary: Lists the readable calendar items that overlap a range, by start.
+      security: [{accessToken: []}, {apiKey: []}]
+      parameters:
+        - $ref: '#/components/parameters/PlanningFrom'
+        - $ref: '#/components/parameters/PlanningUntil'
+        - $ref: '#/components/parameters/PlanningUserId'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CalendarItemList'}
+        default: {$ref: '#/components/responses/Problem'}
+  /calendar-items/{id}:
+    put:
+      operationId: putCalendarItem
+      summary: Creates or updates a calendar item. Only coordinators plan for others or change a shift that was planned for its user.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CalendarItemInput'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CalendarItem'}
+        default: {$ref: '#/components/responses/Problem'}
+    delete:
+      operationId: deleteCalendarItem
+      summary: Deletes a calendar item. It also succeeds for an item that is gone.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Success.}
         default: {$ref: '#/components/responses/Problem'}
   /clients:
     get:
@@ -529,6 +655,108 @@ paths:
       responses:
         '204': {description: Success.}
         default: {$ref: '#/components/responses/Problem'}
+  /pool:
+    get:
+      operationId: listPool
+      summary: Lists the pooled assignments that have not ended, by start, the caller's own releases included.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AssignmentList'}
+        default: {$ref: '#/components/responses/Problem'}
+  /assignments/{id}/release:
+    post:
+      operationId: releaseAssignment
+      summary: Moves an assignment to the pool, or asks one colleague to cover it.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ReleaseInput'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Assignment'}
+        default: {$ref: '#/components/responses/Problem'}
+  /assignments/{id}/take-back:
+    post:
+      operationId: takeBackAssignment
+      summary: Returns a pooled assignment to its releaser.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Assignment'}
+        default: {$ref: '#/components/responses/Problem'}
+  /assignments/{id}/accept:
+    post:
+      operationId: acceptAssignment
+      summary: Takes over a pooled assignment. The loser of a race gets 409 `assignment_already_accepted`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Assignment'}
+        default: {$ref: '#/components/responses/Problem'}
+  /assignments/{id}/decline:
+    post:
+      operationId: declineAssignment
+      summary: Declines a cover request, which opens it to everyone.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Assignment'}
+        default: {$ref: '#/components/responses/Problem'}
+  /assignments/{id}/assign:
+    post:
+      operationId: assignAssignment
+      summary: Gives a pooled or scheduled assignment to a user. For coordinators.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AssignInput'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Assignment'}
+        default: {$ref: '#/components/responses/Problem'}
+  /assignments/{id}/candidates:
+    get:
+      operationId: listAssignmentCandidates
+      summary: Ranks all active users for an assignment, best first. For coordinators.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CandidateList'}
+        default: {$ref: '#/components/responses/Problem'}
   /admin/service-quotas/{id}:
     put:
       operationId: putServiceQuota
@@ -667,6 +895,9 @@ components:
     Id: {name: id, in: path, required: true, schema: {$ref: '#/components/schemas/Id'}}
     Cursor: {name: cursor, in: query, schema: {type: string, maxLength: 500}}
     Limit: {name: limit, in: query, schema: {type: integer, minimum: 1, maximum: 200, default: 50}}
+    PlanningFrom: {name: from, in: query, required: true, schema: {$ref: '#/components/schemas/Timestamp'}}
+    PlanningUntil: {name: until, in: query, required: true, description: Exclusive., schema: {$ref: '#/components/schemas/Timestamp'}}
+    PlanningUserId: {name: userId, in: query, description: Limits the list to one user's calendar., schema: {$ref: '#/components/schemas/Id'}}
   responses:
     Problem:
       description: The request was refused or failed.
@@ -751,8 +982,20 @@ components:
         createdAt: {$ref: '#/components/schemas/Timestamp'}
         readAt: {$ref: '#/components/schemas/Timestamp'}
     AssignmentStatus: {type: string, enum: [scheduled, pooled, done, cancelled]}
+    PoolCause: {type: string, enum: [released, absence, access_ended, planned]}
+    AssignmentKind:
+      type: string
+      maxLength: 200
+      pattern: '\S'
+      description: |
+        The app translates `home_visit`, `parent_meeting`, `supervised_contact`, `accompaniment`,
+        `help_plan_meeting` and `other`, and shows any other text as it is. Everyone sees it in the pool.
     Assignment:
       type: object
+      description: |
+        A field that the caller may not read is omitted. `clientId`, `seriesId`, and the ids of other
+        users go to readers of the client. `poolCause` and `poolReason` go to the releaser and
+        coordinators, and `handoverNote` also to the owner. `postcode` and `town` are set in the pool.
       required: [id, start, end, kind, status, revision]
       properties:
         id: {$ref: '#/components/schemas/Id'}
@@ -764,12 +1007,48 @@ components:
         status: {$ref: '#/components/schemas/AssignmentStatus'}
         postcode: {type: string}
         town: {type: string}
+        poolCause: {$ref: '#/components/schemas/PoolCause'}
         poolReason: {type: string}
         releasedBy: {$ref: '#/components/schemas/Id'}
         coverRecipientId: {$ref: '#/components/schemas/Id'}
         handoverNote: {type: string}
         seriesId: {$ref: '#/components/schemas/Id'}
         revision: {$ref: '#/components/schemas/Revision'}
+    AssignmentList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Assignment'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+    AssignmentInput:
+      type: object
+      additionalProperties: false
+      description: |
+        `ownerId`, `pooled` and `seriesId` apply on creation only. The owner defaults to the caller;
+        with `pooled` a coordinator plans straight into the pool. `clientId` cannot change.
+        An assignment lasts at most 31 days.
+      required: [clientId, start, end, kind]
+      properties:
+        clientId: {$ref: '#/components/schemas/Id'}
+        ownerId: {$ref: '#/components/schemas/Id'}
+        pooled: {type: boolean}
+        start: {$ref: '#/components/schemas/Timestamp'}
+        end: {$ref: '#/components/schemas/Timestamp'}
+        kind: {$ref: '#/components/schemas/AssignmentKind'}
+        seriesId: {$ref: '#/components/schemas/Id'}
+        revision: {$ref: '#/components/schemas/Revision'}
+    AdminAssignmentInput:
+      type: object
+      additionalProperties: false
+      description: Without `ownerId`, a new assignment enters the pool and an existing one keeps its owner.
+      required: [clientId, start, end, kind]
+      properties:
+        clientId: {$ref: '#/components/schemas/Id'}
+        ownerId: {$ref: '#/components/schemas/Id'}
+        start: {$ref: '#/components/schemas/Timestamp'}
+        end: {$ref: '#/components/schemas/Timestamp'}
+        kind: {$ref: '#/components/schemas/AssignmentKind'}
+        seriesId: {$ref: '#/components/schemas/Id'}
     Password: {type: string, maxLength: 2000, description: 12 characters to 72 bytes.}
     LoginInput:
       type: object
@@ -808,12 +1087,36 @@ components:
     CalendarItemKind: {type: string, enum: [appointment, shift, assignment]}
     CalendarItem:
       type: object
+      description: '`clientId` goes to readers of that client. `plannedBy` is set when another user created the item.'
       required: [id, userId, kind, title, start, end, revision]
       properties:
         id: {$ref: '#/components/schemas/Id'}
         userId: {$ref: '#/components/schemas/Id'}
         kind: {$ref: '#/components/schemas/CalendarItemKind'}
         title: {type: string}
+        start: {$ref: '#/components/schemas/Timestamp'}
+        end: {$ref: '#/components/schemas/Timestamp'}
+        clientId: {$ref: '#/components/schemas/Id'}
+        seriesId: {$ref: '#/components/schemas/Id'}
+        plannedBy: {$ref: '#/components/schemas/Id'}
+        revision: {$ref: '#/components/schemas/Revision'}
+    CalendarItemList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/CalendarItem'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+    CalendarItemInput:
+      type: object
+      additionalProperties: false
+      description: |
+        `userId` defaults to the caller on creation and to the stored user afterwards. `seriesId`
+        applies on creation only. An item lasts at most 31 days.
+      required: [kind, title, start, end]
+      properties:
+        userId: {$ref: '#/components/schemas/Id'}
+        kind: {$ref: '#/components/schemas/CalendarItemKind'}
+        title: {$ref: '#/components/schemas/RequiredText'}
         start: {$ref: '#/components/schemas/Timestamp'}
         end: {$ref: '#/components/schemas/Timestamp'}
         clientId: {$ref: '#/components/schemas/Id'}
@@ -1232,6 +1535,40 @@ components:
         street: {$ref: '#/components/schemas/Text'}
         postcode: {$ref: '#/components/schemas/Text'}
         town: {$ref: '#/components/schemas/Text'}
+    ReleaseInput:
+      type: object
+      additionalProperties: false
+      description: An omitted `handoverNote` keeps the stored note, and an empty one removes it.
+      required: [poolReason]
+      properties:
+        poolReason: {$ref: '#/components/schemas/RequiredText'}
+        handoverNote: {$ref: '#/components/schemas/Text'}
+        coverRecipientId: {$ref: '#/components/schemas/Id'}
+    AssignInput:
+      type: object
+      additionalProperties: false
+      description: With `onlyIfPooled`, an assignment that someone accepted meanwhile answers 409 `assignment_already_accepted`.
+      required: [ownerId]
+      properties:
+        ownerId: {$ref: '#/components/schemas/Id'}
+        onlyIfPooled: {type: boolean}
+    CandidateAvailability: {type: string, enum: [free, busy, absent]}
+    Candidate:
+      type: object
+      description: '`plannedMinutes` sums the user''s assignments in the ISO week of this one.'
+      required: [userId, displayName, availability, knowsClient, plannedMinutes]
+      properties:
+        userId: {$ref: '#/components/schemas/Id'}
+        displayName: {type: string}
+        availability: {$ref: '#/components/schemas/CandidateAvailability'}
+        knowsClient: {type: boolean}
+        plannedMinutes: {type: integer}
+    CandidateList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Candidate'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
     QuotaPeriod: {type: string, enum: [week, month, total]}
     ServiceQuota:
       type: object

@@ -1,6 +1,15 @@
+// Package calendar keeps appointments and shifts.
 package calendar
 
-import "fallbuch/server/internal/feature"
+import (
+	"github.com/google/uuid"
 
-// Module lists the sync entities and jobs of this package.
-var Module = feature.Module{}
+	"fallbuch/server/internal/api"
+	"fallbuch/server/internal/feature"
+	"fallbuch/server/internal/feed"
+)
+
+// Module syncs the readable calendar items.
+var Module = feature.Module{SyncEntities: []feed.Entity{
+	feed.NewEntity(api.EntityCalendarItem, "readable_calendar_items", listByIDs, func(record api.CalendarItem) uuid.UUID { return record.ID }),
+}}
