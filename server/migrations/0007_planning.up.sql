@@ -21,10 +21,10 @@ CREATE TABLE assignments (
     grant_expires_at   timestamptz,
     series_id          uuid,
     revision           integer NOT NULL DEFAULT 1,
-    feed_channels      text[] NOT NULL GENERATED ALWAYS AS (ARRAY[
+    feed_channels      text[] NOT NULL GENERATED ALWAYS AS (array_remove(ARRAY[
         owner_id::text, released_by::text, 'coordinators', 'platform',
         CASE WHEN status = 'pooled' THEN coalesce(cover_recipient_id::text, 'organisation') END
-    ]) STORED,
+    ], NULL)) STORED,
     UNIQUE (org_id, id),
     FOREIGN KEY (org_id, client_id) REFERENCES clients (org_id, id),
     FOREIGN KEY (org_id, owner_id) REFERENCES users (org_id, id),
