@@ -46,3 +46,9 @@ LEFT JOIN clients ON clients.id = time_entries.client_id
 WHERE reader.id = time_entries.user_id
    OR reader.is_manager
    OR EXISTS (SELECT FROM client_readers WHERE client_id = time_entries.client_id AND reader_id = reader.id);
+
+-- The half-open range of a visit, at least one minute long, so that a visit without an end can overlap.
+CREATE FUNCTION get_visit_range(start_at timestamptz, end_at timestamptz) RETURNS tstzrange
+LANGUAGE sql STABLE AS $$
+    SELECT tstzrange(start_at, greatest(end_at, start_at + interval '1 minute'))
+$$;
