@@ -3,32 +3,23 @@ package timeentry
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 
 	"fallbuch/server/internal/api"
-	"fallbuch/server/internal/audit"
 	"fallbuch/server/internal/database"
 	"fallbuch/server/internal/database/queries"
 )
 
 // LinkDocumentation links saved documentation to its author's unlinked time entries for the same
 // client and time, and unlinks those that it no longer describes. It changes no revision, and
-// applies in submitted and locked months too.
+// applies in submitted and locked months too. Time stays linked to version 1 of corrected documentation.
 func LinkDocumentation(ctx context.Context, tx *database.Tx, docID uuid.UUID) error {
-	unlinkedIDs, err := tx.UnlinkTimeEntriesFromDocumentation(ctx, docID, tx.Actor.Location.String())
-	if err != nil {
+	if err := tx.UnlinkTimeEntriesFromDocumentation(ctx, docID, tx.Actor.Location.String()); err != nil {
 		return fmt.Errorf("unlink time entries from documentation %s: %w", docID, err)
 	}
-	linkedIDs, err := tx.LinkTimeEntriesToDocumentation(ctx, docID, tx.Now)
-	if err != nil {
+	if err := tx.LinkTimeEntriesToDocumentation(ctx, docID, tx.Now); err != nil {
 		return fmt.Errorf("link time entries to documentation %s: %w", docID, err)
-	}
-	for _, id := range slices.Concat(unlinkedIDs, linkedIDs) {
-		if err := audit.Append(ctx, tx, api.EntityTimeEntry, id, "change_link"); err != nil {
-			return err
-		}
 	}
 	return nil
 }

@@ -48,29 +48,27 @@ DELETE FROM time_entries WHERE id = @id;
 -- The requested documentation comes first, then the linked one, then the first that overlaps.
 -- name: FindDocumentationForTimeEntry :one
 SELECT id FROM documentation
-WHERE author_id = @user_id AND client_id = @client_id
+WHERE author_id = @user_id AND client_id = @client_id AND supersedes_id IS NULL
   AND (id = sqlc.narg(requested_id)::uuid OR id = sqlc.narg(linked_id)::uuid
        OR get_visit_range(occurred_at, ended_at) && get_visit_range(@start_at::timestamptz, sqlc.narg(end_at)::timestamptz))
-ORDER BY id = sqlc.narg(requested_id)::uuid DESC, id = sqlc.narg(linked_id)::uuid DESC, version, occurred_at
+ORDER BY id = sqlc.narg(requested_id)::uuid DESC, id = sqlc.narg(linked_id)::uuid DESC, occurred_at
 LIMIT 1;
 
 -- A running timer counts up to now.
--- name: LinkTimeEntriesToDocumentation :many
+-- name: LinkTimeEntriesToDocumentation :exec
 UPDATE time_entries entry SET doc_id = documentation.id
 FROM documentation
-WHERE documentation.id = @doc_id::uuid AND entry.doc_id IS NULL
+WHERE documentation.id = @doc_id::uuid AND documentation.supersedes_id IS NULL AND entry.doc_id IS NULL
   AND entry.user_id = documentation.author_id AND entry.client_id = documentation.client_id
   AND get_visit_range(entry.start_at, coalesce(entry.end_at, @now::timestamptz))
-      && get_visit_range(documentation.occurred_at, documentation.ended_at)
-RETURNING entry.id;
+      && get_visit_range(documentation.occurred_at, documentation.ended_at);
 
 -- Documentation without an end keeps the entries of its day, because its duration is unknown.
--- name: UnlinkTimeEntriesFromDocumentation :many
+-- name: UnlinkTimeEntriesFromDocumentation :exec
 UPDATE time_entries entry SET doc_id = NULL
 FROM documentation
 WHERE documentation.id = @doc_id::uuid AND entry.doc_id = documentation.id
   AND NOT (entry.client_id = documentation.client_id AND (
       tstzrange(entry.start_at, entry.end_at) && get_visit_range(documentation.occurred_at, documentation.ended_at)
       OR (documentation.ended_at IS NULL
-          AND entry.day = (documentation.occurred_at AT TIME ZONE @time_zone::text)::date)))
-RETURNING entry.id;
+          AND entry.day = (documentation.occurred_at AT TIME ZONE @time_zone::text)::date)));
