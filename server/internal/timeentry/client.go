@@ -37,11 +37,10 @@ func checkClient(ctx context.Context, tx *database.Tx, entry api.TimeEntry, stor
 			return err
 		}
 	}
-	keepsAssignment := isBooked && stored != nil && reflect.DeepEqual(stored.AssignmentID, entry.AssignmentID)
-	if entry.AssignmentID == nil || keepsAssignment {
+	if isBooked && stored != nil && reflect.DeepEqual(stored.AssignmentID, entry.AssignmentID) {
 		return nil
 	}
-	return assignment.CheckLink(ctx, tx, *entry.AssignmentID, *entry.ClientID)
+	return assignment.CheckLink(ctx, tx, entry.AssignmentID, *entry.ClientID)
 }
 
 // isAlreadyBooked reports whether the entry's client was accepted for this work before: the entry

@@ -129,7 +129,8 @@ func save(ctx context.Context, tx *database.Tx, entry api.TimeEntry, stored *api
 	if err != nil {
 		return fmt.Errorf("save time entry %s: %w", entry.ID, err)
 	}
-	if entry.AssignmentID != nil && entry.End != nil {
+	// After travel the visit itself is still ahead.
+	if entry.AssignmentID != nil && entry.End != nil && entry.Activity != api.ActivityTravel {
 		if err := assignment.MarkDone(ctx, tx, *entry.AssignmentID); err != nil {
 			return err
 		}
