@@ -21,7 +21,8 @@ CREATE TABLE time_entries (
         (coalesce((extract(epoch FROM end_at - start_at) / 60)::integer - break_min, 0)) STORED,
     billable_minutes integer NOT NULL DEFAULT 0,
     revision         integer NOT NULL DEFAULT 1,
-    feed_channels    text[] NOT NULL GENERATED ALWAYS AS (ARRAY[user_id::text, client_id::text, 'platform']) STORED,
+    feed_channels    text[] NOT NULL GENERATED ALWAYS AS
+        (array_remove(ARRAY[user_id::text, client_id::text, 'platform'], NULL)) STORED,
     FOREIGN KEY (org_id, user_id) REFERENCES users (org_id, id),
     FOREIGN KEY (org_id, client_id) REFERENCES clients (org_id, id),
     FOREIGN KEY (org_id, assignment_id) REFERENCES assignments (org_id, id),
