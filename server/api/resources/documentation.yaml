@@ -88,6 +88,20 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/SignatureList' }
         default: { $ref: '#/components/responses/Problem' }
+  /documentation/{id}/pdf:
+    get:
+      operationId: getDocumentationPdf
+      summary: Returns a final entry as a German PDF with its signatures, hash and the audit checkpoint.
+      security: [{ accessToken: [] }, { apiKey: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/pdf:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Problem' }
   /signatures/{id}:
     put:
       operationId: putSignature

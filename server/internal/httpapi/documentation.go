@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"bytes"
 	"context"
 
 	"fallbuch/server/internal/api"
@@ -29,4 +30,9 @@ func (s *Server) FinaliseDocumentation(ctx context.Context, request api.Finalise
 func (s *Server) AcknowledgeConcern(ctx context.Context, request api.AcknowledgeConcernRequestObject) (api.AcknowledgeConcernResponseObject, error) {
 	record, err := docentry.AcknowledgeConcern(ctx, s.Store, getActor(ctx), request.ID, *request.Body)
 	return api.AcknowledgeConcern200JSONResponse(record), err
+}
+
+func (s *Server) GetDocumentationPdf(ctx context.Context, request api.GetDocumentationPdfRequestObject) (api.GetDocumentationPdfResponseObject, error) {
+	content, err := docentry.ExportPDF(ctx, s.Store, getActor(ctx), request.ID)
+	return api.GetDocumentationPdf200ApplicationPdfResponse{Body: bytes.NewReader(content), ContentLength: int64(len(content))}, err
 }

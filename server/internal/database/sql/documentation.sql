@@ -62,3 +62,6 @@ UPDATE signatures SET voided_at = @voided_at::timestamptz WHERE id = @id;
 
 -- name: DeleteDocumentationSignatures :many
 DELETE FROM signatures WHERE doc_id = @doc_id RETURNING id;
+
+-- name: HasFinalDocumentationCorrection :one
+SELECT EXISTS (SELECT FROM documentation WHERE supersedes_id = @id::uuid AND status = 'final');
