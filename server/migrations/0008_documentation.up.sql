@@ -22,11 +22,11 @@ CREATE TABLE documentation (
     child_protection_concern boolean NOT NULL DEFAULT false,
     concern_summary          text,
     revision                 integer NOT NULL DEFAULT 1,
-    feed_channels            text[] NOT NULL GENERATED ALWAYS AS (ARRAY[
+    feed_channels            text[] NOT NULL GENERATED ALWAYS AS (array_remove(ARRAY[
         client_id::text,
         CASE WHEN child_protection_concern THEN 'coordinators' END,
         CASE WHEN status = 'final' THEN 'platform' END
-    ]) STORED,
+    ], NULL)) STORED,
     UNIQUE (org_id, id),
     FOREIGN KEY (org_id, client_id) REFERENCES clients (org_id, id),
     FOREIGN KEY (org_id, assignment_id) REFERENCES assignments (org_id, id),
