@@ -326,6 +326,140 @@ paths:
       responses:
         '204': {description: The organisation has no such contact any more.}
         default: {$ref: '#/components/responses/Problem'}
+  /documentation/{id}:
+    get:
+      operationId: getDocumentation
+      summary: Returns an entry.
+      security: [{accessToken: []}, {apiKey: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Documentation'}
+        default: {$ref: '#/components/responses/Problem'}
+    put:
+      operationId: putDocumentation
+      summary: Creates or updates the caller's draft. Changing a covered field voids the signatures that cover it.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/DocumentationInput'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Documentation'}
+        default: {$ref: '#/components/responses/Problem'}
+    delete:
+      operationId: deleteDocumentation
+      summary: Deletes the caller's draft with its signatures and attachments.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Success.}
+        default: {$ref: '#/components/responses/Problem'}
+  /documentation/{id}/finalise:
+    post:
+      operationId: finaliseDocumentation
+      summary: Makes an entry immutable and sets its `contentHash`. Repeating it returns the same entry.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/FinaliseInput'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Documentation'}
+        default: {$ref: '#/components/responses/Problem'}
+  /documentation/{id}/acknowledge-concern:
+    post:
+      operationId: acknowledgeConcern
+      summary: Records that a coordinator has read a child protection concern.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ConcernAcknowledgementInput'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Documentation'}
+        default: {$ref: '#/components/responses/Problem'}
+  /documentation/{id}/signatures:
+    get:
+      operationId: listSignatures
+      summary: Lists an entry's valid, voided and inherited signatures in one page.
+      security: [{accessToken: []}, {apiKey: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SignatureList'}
+        default: {$ref: '#/components/responses/Problem'}
+  /documentation/{id}/pdf:
+    get:
+      operationId: getDocumentationPdf
+      summary: Returns a final entry as a German PDF with its signatures, hash and the audit checkpoint.
+      security: [{accessToken: []}, {apiKey: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/pdf:
+              schema: {type: string, format: binary}
+        default: {$ref: '#/components/responses/Problem'}
+  /signatures/{id}:
+    put:
+      operationId: putSignature
+      summary: Adds a signature to the caller's draft. It is stored as voided if `signedValues` differ from the entry.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SignatureInput'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Signature'}
+        default: {$ref: '#/components/responses/Problem'}
+  /signatures/{id}/void:
+    post:
+      operationId: voidSignature
+      summary: Voids a signature of the caller's draft.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Signature'}
+        default: {$ref: '#/components/responses/Problem'}
   /files:
     post:
       operationId: uploadFile
@@ -499,6 +633,22 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/VehicleBooking'}
+        default: {$ref: '#/components/responses/Problem'}
+  /clients/{id}/history:
+    get:
+      operationId: listClientHistory
+      summary: Lists a client's documentation and time entries, newest first. Opening a client that one is not assigned to is audited.
+      security: [{accessToken: []}, {apiKey: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/HistoryList'}
         default: {$ref: '#/components/responses/Problem'}
   /threads:
     get:
@@ -1253,8 +1403,12 @@ components:
     SignatureScope: {type: string, enum: [attendance, content]}
     Documentation:
       type: object
-      description: '`participants`, `bodyHtml` and `fileIds` are omitted for a caller who may not read the text.'
-      required: [id, clientId, authorId, type, occurredAt, status, version, confidential, childProtectionConcern, revision]
+      description: |
+        `participants`, `bodyHtml`, `fileIds` and `correctionReason` are omitted for a caller who may not read the text.
+        `signatureIds` lists the entry's valid signatures in the order in which `contentHash` takes them.
+        `inheritedSignatureIds` lists the attendance signatures of earlier versions that count for a correction.
+        `originalId` is the id of version 1, and is omitted on version 1.
+      required: [id, clientId, authorId, type, occurredAt, status, signatureIds, inheritedSignatureIds, version, confidential, childProtectionConcern, revision]
       properties:
         id: {$ref: '#/components/schemas/Id'}
         clientId: {$ref: '#/components/schemas/Id'}
@@ -1267,10 +1421,13 @@ components:
         bodyHtml: {type: string}
         fileIds: {type: array, items: {$ref: '#/components/schemas/Id'}}
         status: {$ref: '#/components/schemas/DocumentationStatus'}
+        signatureIds: {type: array, items: {$ref: '#/components/schemas/Id'}}
+        inheritedSignatureIds: {type: array, items: {$ref: '#/components/schemas/Id'}}
         finalizedAt: {$ref: '#/components/schemas/Timestamp'}
         contentHash: {type: string}
         version: {type: integer}
         supersedesId: {$ref: '#/components/schemas/Id'}
+        originalId: {$ref: '#/components/schemas/Id'}
         correctionReason: {type: string}
         confidential: {type: boolean}
         childProtectionConcern: {type: boolean}
@@ -1291,6 +1448,82 @@ components:
         signedAt: {$ref: '#/components/schemas/Timestamp'}
         signatureScope: {$ref: '#/components/schemas/SignatureScope'}
         voidedAt: {$ref: '#/components/schemas/Timestamp'}
+    SignatureList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Signature'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+    BodyHtml:
+      type: string
+      maxLength: 200000
+      description: The server keeps `p br b strong i em u h2 h3 ul ol li` and removes every other tag and all attributes.
+    AttachmentIds: {type: array, maxItems: 50, uniqueItems: true, items: {$ref: '#/components/schemas/Id'}}
+    DocumentationInput:
+      type: object
+      additionalProperties: false
+      description: '`clientId` and `supersedesId` cannot change. Timestamps are truncated to the second.'
+      required: [clientId, type, occurredAt, participants, bodyHtml]
+      properties:
+        clientId: {$ref: '#/components/schemas/Id'}
+        assignmentId: {$ref: '#/components/schemas/Id'}
+        type: {$ref: '#/components/schemas/DocumentationType'}
+        occurredAt: {$ref: '#/components/schemas/Timestamp'}
+        endedAt: {$ref: '#/components/schemas/Timestamp'}
+        participants: {$ref: '#/components/schemas/Text'}
+        bodyHtml: {$ref: '#/components/schemas/BodyHtml'}
+        fileIds: {$ref: '#/components/schemas/AttachmentIds'}
+        supersedesId: {$ref: '#/components/schemas/Id'}
+        correctionReason: {$ref: '#/components/schemas/Text'}
+        confidential: {type: boolean}
+        childProtectionConcern: {type: boolean}
+        concernSummary: {$ref: '#/components/schemas/Text'}
+        revision: {$ref: '#/components/schemas/Revision'}
+    FinaliseInput:
+      type: object
+      additionalProperties: false
+      description: The revision, valid signatures and attachments that the user saw. An omitted list is empty.
+      required: [revision]
+      properties:
+        revision: {$ref: '#/components/schemas/Revision'}
+        signatureIds: {type: array, maxItems: 200, items: {$ref: '#/components/schemas/Id'}}
+        fileIds: {$ref: '#/components/schemas/AttachmentIds'}
+    ConcernAcknowledgementInput:
+      type: object
+      additionalProperties: false
+      description: '`concernSummary` is the wording that the coordinator read.'
+      required: [concernSummary]
+      properties:
+        concernSummary: {$ref: '#/components/schemas/Text'}
+    SignedValues:
+      type: object
+      additionalProperties: false
+      description: What the signer saw. Only scope `content` covers `participants`, `bodyHtml` and `fileIds`.
+      required: [type, occurredAt]
+      properties:
+        clientId: {$ref: '#/components/schemas/Id'}
+        authorId: {$ref: '#/components/schemas/Id'}
+        type: {$ref: '#/components/schemas/DocumentationType'}
+        occurredAt: {$ref: '#/components/schemas/Timestamp'}
+        endedAt: {$ref: '#/components/schemas/Timestamp'}
+        participants: {$ref: '#/components/schemas/Text'}
+        bodyHtml: {$ref: '#/components/schemas/BodyHtml'}
+        fileIds: {$ref: '#/components/schemas/AttachmentIds'}
+    SignatureInput:
+      type: object
+      additionalProperties: false
+      required: [docId, signerName, signerRole, svgPath, signedAt]
+      properties:
+        docId: {$ref: '#/components/schemas/Id'}
+        signerName: {$ref: '#/components/schemas/RequiredText'}
+        signerRole: {$ref: '#/components/schemas/SignerRole'}
+        svgPath:
+          type: string
+          maxLength: 50000
+          description: '`M` and `L` commands with integer coordinates in a 600 × 300 view box.'
+        signedAt: {$ref: '#/components/schemas/Timestamp'}
+        signatureScope: {$ref: '#/components/schemas/SignatureScope'}
+        signedValues: {$ref: '#/components/schemas/SignedValues'}
     UploadState: {type: string, enum: [queued, uploading, done, failed]}
     FileUpload:
       type: object
@@ -1435,6 +1668,21 @@ components:
         month: {$ref: '#/components/schemas/Month'}
         trips: {type: array, items: {$ref: '#/components/schemas/Trip'}}
         totalKm: {type: integer}
+    HistoryItem:
+      type: object
+      description: Has either `documentation` or `timeEntry`. `at` is its `occurredAt` or `start`.
+      required: [id, at]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        at: {$ref: '#/components/schemas/Timestamp'}
+        documentation: {$ref: '#/components/schemas/Documentation'}
+        timeEntry: {$ref: '#/components/schemas/TimeEntry'}
+    HistoryList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/HistoryItem'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
     ThreadKind: {type: string, enum: [direct, group]}
     MessageSequence: {type: integer, minimum: 0, maximum: 2000000000, description: A message's position in its thread. The first is 1.}
     ThreadMemberIds: {type: array, minItems: 1, maxItems: 500, uniqueItems: true, items: {$ref: '#/components/schemas/Id'}}

@@ -30,7 +30,7 @@ func TestPut_CreatesDraftOfCaller(t *testing.T) {
 func TestPut_SanitisesBodyAsInSharedTable(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	for _, testCase := range loadRuleTable[[]struct{ Name, Input, Expected string }](t, "body-html") {
+	for _, testCase := range apitest.LoadRuleCases[struct{ Name, Input, Expected string }](t, "body-html") {
 		f.input.BodyHTML = testCase.Input
 
 		assert.Equal(t, testCase.Expected, *f.createDraft().BodyHTML, testCase.Name)

@@ -15,7 +15,7 @@ import (
 func TestFinalise_HashesAsInSharedTable(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	for _, testCase := range loadRuleTable[[]struct {
+	for _, testCase := range apitest.LoadRuleCases[struct {
 		Name, BodyHTML, Expected string
 		OccurredAt               time.Time
 		Signatures               []api.Signature

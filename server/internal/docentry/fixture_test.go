@@ -1,12 +1,9 @@
 package docentry_test
 
 import (
-	"encoding/json"
-	"os"
 	"testing"
 
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/require"
 
 	"fallbuch/server/internal/api"
 	"fallbuch/server/internal/apitest"
@@ -58,13 +55,4 @@ func (f fixture) newCorrectionInput(entry api.Documentation) api.DocumentationIn
 
 func getPath(id uuid.UUID) string {
 	return "/documentation/" + id.String()
-}
-
-func loadRuleTable[Table any](t *testing.T, name string) Table {
-	t.Helper()
-	encoded, err := os.ReadFile("../../testdata/rules/" + name + ".json")
-	require.NoError(t, err)
-	var table Table
-	require.NoError(t, json.Unmarshal(encoded, &table))
-	return table
 }

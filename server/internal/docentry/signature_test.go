@@ -14,13 +14,10 @@ import (
 	"fallbuch/server/internal/apitest"
 )
 
-type voidingTable struct {
-	Signed json.RawMessage
-	Cases  []struct {
-		Name                          string
-		Change                        json.RawMessage
-		VoidsAttendance, VoidsContent bool
-	}
+type voidingCase struct {
+	Name                          string
+	Signed, Change                json.RawMessage
+	VoidsAttendance, VoidsContent bool
 }
 
 // signInBothScopes returns the ids of an attendance signature and a content signature.
@@ -35,10 +32,9 @@ func signInBothScopes(f fixture, entry api.Documentation, signedValues *api.Sign
 func TestPut_VoidsSignaturesAsInSharedTable(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	table := loadRuleTable[voidingTable](t, "signature-voiding")
-	for _, testCase := range table.Cases {
+	for _, testCase := range apitest.LoadRuleCases[voidingCase](t, "signature-voiding") {
 		f.input = api.DocumentationInput{ClientID: f.client.ID}
-		require.NoError(t, json.Unmarshal(table.Signed, &f.input))
+		require.NoError(t, json.Unmarshal(testCase.Signed, &f.input))
 		entry := f.createDraft()
 		attendanceID, contentID := signInBothScopes(f, entry, nil)
 		require.NoError(t, json.Unmarshal(testCase.Change, &f.input))
@@ -53,12 +49,11 @@ func TestPut_VoidsSignaturesAsInSharedTable(t *testing.T) {
 func TestPutSignature_ComparesSignedValuesAsInSharedTable(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	table := loadRuleTable[voidingTable](t, "signature-voiding")
-	require.NoError(t, json.Unmarshal(table.Signed, &f.input))
-	entry := f.createDraft()
-	for _, testCase := range table.Cases {
+	for _, testCase := range apitest.LoadRuleCases[voidingCase](t, "signature-voiding") {
+		require.NoError(t, json.Unmarshal(testCase.Signed, &f.input))
+		entry := f.createDraft()
 		var signedValues api.SignedValues
-		require.NoError(t, json.Unmarshal(table.Signed, &signedValues))
+		require.NoError(t, json.Unmarshal(testCase.Signed, &signedValues))
 		require.NoError(t, json.Unmarshal(testCase.Change, &signedValues))
 
 		attendanceID, contentID := signInBothScopes(f, entry, &signedValues)
@@ -85,7 +80,7 @@ func TestPutSignature_RejectsEmptyPathsOfSharedTable(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	input := apitest.NewSignatureInput(f.createDraft().ID)
-	for _, testCase := range loadRuleTable[[]struct {
+	for _, testCase := range apitest.LoadRuleCases[struct {
 		SvgPath string
 		IsEmpty bool
 	}](t, "signature-path") {
