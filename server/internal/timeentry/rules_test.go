@@ -1,47 +1,33 @@
 package timeentry_test
 
 import (
-	"encoding/json"
-	"os"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"fallbuch/server/internal/api"
 	"fallbuch/server/internal/apitest"
 )
 
-// ruleTable is shared with the app, which applies the same rules offline.
-type ruleTable struct {
-	Now           time.Time
-	ClosedMonth   string
-	ExistingEntry api.TimeEntryInput
-	Cases         []struct {
-		api.TimeEntryInput
-		Name            string
-		ExpectedCode    string
-		ExpectedMinutes int
-		ExpectedMonth   string
-	}
+// ruleCase assumes that it is 1 November 2027, February is submitted, and 14 January 09:00–10:00 is booked.
+type ruleCase struct {
+	api.TimeEntryInput
+	Name            string
+	ExpectedCode    string
+	ExpectedMinutes int
+	ExpectedMonth   string
 }
 
 func TestPutTimeEntry_AppliesRuleTable(t *testing.T) {
 	t.Parallel()
-	encoded, err := os.ReadFile("../../testdata/rules/time-entries.json")
-	require.NoError(t, err)
-	var table ruleTable
-	require.NoError(t, json.Unmarshal(encoded, &table))
 	f := createFixture(t)
-	f.org.SetNow(table.Now)
+	f.org.SetNow(apitest.ParseBerlinTime("2027-11-01 12:00"))
 	f.owner = f.org.SignIn(f.owner.Username, apitest.Password)
-	f.submitMonth(table.ClosedMonth)
-	table.ExistingEntry.ClientID, table.ExistingEntry.Source = &f.client.ID, api.TimeEntrySourceManual
-	f.createEntry(table.ExistingEntry)
+	f.submitMonth("2027-02")
+	f.createMorningEntry()
 
-	for _, rule := range table.Cases {
+	for _, rule := range apitest.LoadRuleCases[ruleCase](t, "time-entries") {
 		t.Run(rule.Name, func(t *testing.T) {
 			id := uuid.New()
 			rule.ClientID = &f.client.ID
@@ -49,12 +35,12 @@ func TestPutTimeEntry_AppliesRuleTable(t *testing.T) {
 
 			response := f.putEntry(id, rule.TimeEntryInput)
 
-			var actual struct{ Code, Month string }
-			require.NoError(t, json.Unmarshal(response.Body, &actual))
-			assert.Equal(t, rule.ExpectedCode, actual.Code)
-			assert.Equal(t, rule.ExpectedMonth, actual.Month)
-			assert.Equal(t, rule.ExpectedMinutes, apitest.QueryValue[int](f.org.Server,
-				"SELECT coalesce(sum(worked_minutes), 0) FROM time_entries WHERE id = $1", id))
+			assert.Equal(t, rule.ExpectedCode, response.GetProblemCode())
+			if rule.ExpectedCode == "" {
+				assert.Equal(t, rule.ExpectedMonth, apitest.Decode[api.TimeEntry](response).Month)
+				assert.Equal(t, rule.ExpectedMinutes,
+					apitest.QueryValue[int](f.org.Server, "SELECT worked_minutes FROM time_entries WHERE id = $1", id))
+			}
 		})
 	}
 }
