@@ -7,7 +7,9 @@ import (
 	"encoding/binary"
 	"encoding/hex"
 	"fmt"
+	"regexp"
 	"strconv"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -29,6 +31,18 @@ func (c Checkpoint) String() string {
 	return fmt.Sprintf("%d:%s", c.EventCount, c.Hash)
 }
 
+var checkpointPattern = regexp.MustCompile(`^([1-9][0-9]{0,17}):([0-9a-f]{64})$`)
+
+// ParseCheckpoint is the inverse of String. It ignores letter case and white space, since a checkpoint is often typed from paper.
+func ParseCheckpoint(text string) (Checkpoint, error) {
+	match := checkpointPattern.FindStringSubmatch(strings.ToLower(strings.Join(strings.Fields(text), "")))
+	if match == nil {
+		return Checkpoint{}, fmt.Errorf("checkpoint %q must be COUNT:HASH, with a positive count and 64 hexadecimal digits", text)
+	}
+	eventCount, err := strconv.ParseInt(match[1], 10, 64)
+	return Checkpoint{EventCount: eventCount, Hash: match[2]}, err
+}
+
 // GetCheckpoint returns the current end of the organisation's chain.
 func GetCheckpoint(ctx context.Context, q *queries.Queries, orgID uuid.UUID) (Checkpoint, error) {
 	last, err := q.GetLastAuditEvent(ctx, orgID)
@@ -38,8 +52,9 @@ func GetCheckpoint(ctx context.Context, q *queries.Queries, orgID uuid.UUID) (Ch
 	return Checkpoint{EventCount: last.Sequence, Hash: last.Hash}, nil
 }
 
-// Append adds an event for a record. Call it after the record's last change in tx.
-// action is a verb such as "create", "update", "delete" or "finalise".
+// Append adds an event with the hash of the record as it is now, so call it after every change
+// of a record in recordTables. action is a verb such as "create", "update" or "delete". "open"
+// and "export..." only read; after "finalise..." and "lock" the record never changes again.
 func Append(ctx context.Context, tx *database.Tx, entity api.Entity, recordID uuid.UUID, action string) error {
 	previous, err := GetCheckpoint(ctx, tx.Queries, tx.Actor.OrgID)
 	if err != nil {
@@ -56,14 +71,21 @@ func Append(ctx context.Context, tx *database.Tx, entity api.Entity, recordID uu
 		At:       tx.Now,
 		PrevHash: previous.Hash,
 	}
-	event.Hash = hashEvent(event)
+	if hasRecordHash(entity, action) {
+		hashes, err := hashRecords(ctx, tx, tx.Actor.OrgID, entity, []uuid.UUID{recordID})
+		if err != nil {
+			return err
+		}
+		event.RecordHash = hashes[recordID]
+	}
+	event.Hash = hashEvent(queries.AuditEvent(event))
 	if err := tx.InsertAuditEvent(ctx, event); err != nil {
 		return fmt.Errorf("append audit event %s for %s %s: %w", action, entity, recordID, err)
 	}
 	return nil
 }
 
-func hashEvent(event queries.InsertAuditEventParams) string {
+func hashEvent(event queries.AuditEvent) string {
 	return hashFields(
 		event.PrevHash, event.OrgID.String(), strconv.FormatInt(event.Sequence, 10), event.ID.String(),
 		event.Entity, event.EntityID.String(), api.GetValueOr(event.UserID, uuid.Nil).String(),
@@ -71,13 +93,17 @@ func hashEvent(event queries.InsertAuditEventParams) string {
 	)
 }
 
-// hashFields prefixes each field with its length, so that no two lists of fields encode alike.
 func hashFields(fields ...string) string {
-	var encoded []byte
+	digest := sha256.Sum256(encodeFields(fields))
+	return hex.EncodeToString(digest[:])
+}
+
+// encodeFields prefixes each field with its length, so that no two lists of fields encode alike.
+func encodeFields(fields []string) []byte {
+	encoded := make([]byte, 0, 512)
 	for _, field := range fields {
 		encoded = binary.BigEndian.AppendUint64(encoded, uint64(len(field)))
 		encoded = append(encoded, field...)
 	}
-	digest := sha256.Sum256(encoded)
-	return hex.EncodeToString(digest[:])
+	return encoded
 }
