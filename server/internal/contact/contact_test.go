@@ -1,14 +1,11 @@
 package contact_test
 
 import (
-	"encoding/json"
 	"net/http"
-	"os"
 	"testing"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"fallbuch/server/internal/api"
 	"fallbuch/server/internal/apitest"
@@ -86,15 +83,12 @@ func TestPutContact_RejectsChangeOfClient(t *testing.T) {
 func TestPutContact_ValidatesFields(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	var cases []struct {
+	type fieldCase struct {
 		Field, Value string
 		IsValid      bool
 	}
-	table, err := os.ReadFile("../../testdata/rules/contact-fields.json")
-	require.NoError(t, err)
-	require.NoError(t, json.Unmarshal(table, &cases))
 
-	for _, testCase := range cases {
+	for _, testCase := range apitest.LoadRuleCases[fieldCase](t, "contact-fields") {
 		input := map[string]any{"clientId": f.input.ClientID, "name": "Selin", "relation": ""}
 		input[testCase.Field] = testCase.Value
 		response := f.caseworker.Put("/contacts/"+uuid.NewString(), input)
