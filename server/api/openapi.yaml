@@ -16,6 +16,116 @@ info:
 security:
   - accessToken: []
 paths:
+  /absences:
+    get:
+      operationId: listAbsences
+      summary: Lists the readable absences, latest start first.
+      parameters:
+        - {name: userId, in: query, schema: {$ref: '#/components/schemas/Id'}}
+        - {name: status, in: query, schema: {$ref: '#/components/schemas/AbsenceStatus'}}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AbsenceList'}
+        default: {$ref: '#/components/responses/Problem'}
+  /absences/{id}:
+    get:
+      operationId: getAbsence
+      summary: Returns an absence.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Absence'}
+        default: {$ref: '#/components/responses/Problem'}
+    put:
+      operationId: putAbsence
+      summary: Reports or changes an absence. A sick report is approved at once. Any other approved absence can only be shortened.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AbsenceInput'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Absence'}
+        default: {$ref: '#/components/responses/Problem'}
+  /absences/{id}/approve:
+    post:
+      operationId: approveAbsence
+      summary: Approves a request and pools the user's assignments in its range. Coordinators only.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AbsenceApproval'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Absence'}
+        default: {$ref: '#/components/responses/Problem'}
+  /absences/{id}/reject:
+    post:
+      operationId: rejectAbsence
+      summary: Rejects a request. Coordinators only.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AbsenceRejection'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Absence'}
+        default: {$ref: '#/components/responses/Problem'}
+  /absences/{id}/cancel:
+    post:
+      operationId: cancelAbsence
+      summary: Cancels an absence and returns its pooled assignments that nobody has taken.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Absence'}
+        default: {$ref: '#/components/responses/Problem'}
+  /users/{id}/vacation-balances/{year}:
+    get:
+      operationId: getVacationBalance
+      summary: Returns a user's vacation balance for a calendar year, to that user, coordinators and the web platform.
+      security: [{accessToken: []}, {apiKey: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {name: year, in: path, required: true, schema: {type: integer, minimum: 1900, maximum: 2199}}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/VacationBalance'}
+        default: {$ref: '#/components/responses/Problem'}
   /alerts/{id}/read:
     post:
       operationId: markAlertRead
@@ -939,6 +1049,20 @@ paths:
       responses:
         '204': {description: Success.}
         default: {$ref: '#/components/responses/Problem'}
+  /staff:
+    get:
+      operationId: listStaff
+      summary: Lists the active users by id, with their status now and their minutes this month. Coordinators only.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/StaffList'}
+        default: {$ref: '#/components/responses/Problem'}
   /sync:
     get:
       operationId: pullChanges
@@ -1169,6 +1293,52 @@ components:
         coverRecipientId: {$ref: '#/components/schemas/Id'}
         handoverNote: {type: string}
         revision: {$ref: '#/components/schemas/Revision'}
+    AbsenceList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Absence'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+    AbsenceInput:
+      type: object
+      description: |
+        `endDate` is the last day. `halfDayPeriod` defaults to `morning` when `halfDay` is true.
+        `userId` lets a coordinator report a colleague sick; an update ignores it.
+      additionalProperties: false
+      required: [kind, startDate, endDate]
+      properties:
+        userId: {$ref: '#/components/schemas/Id'}
+        kind: {$ref: '#/components/schemas/AbsenceKind'}
+        startDate: {$ref: '#/components/schemas/Date'}
+        endDate: {$ref: '#/components/schemas/Date'}
+        halfDay: {type: boolean}
+        halfDayPeriod: {$ref: '#/components/schemas/HalfDayPeriod'}
+        note: {$ref: '#/components/schemas/Text'}
+        coverRecipientId: {$ref: '#/components/schemas/Id'}
+        handoverNote: {$ref: '#/components/schemas/Text'}
+        revision: {$ref: '#/components/schemas/Revision'}
+    AbsenceApproval:
+      type: object
+      description: '`revision` is the one that the approver saw. A request that changed since answers `revision_conflict`.'
+      additionalProperties: false
+      properties:
+        revision: {$ref: '#/components/schemas/Revision'}
+    AbsenceRejection:
+      type: object
+      additionalProperties: false
+      required: [reason]
+      properties:
+        reason: {$ref: '#/components/schemas/RequiredText'}
+        revision: {$ref: '#/components/schemas/Revision'}
+    VacationBalance:
+      type: object
+      description: '`remainingDays` is `entitlementDays`, which includes the carry-over, minus approved and requested days. It can be negative.'
+      required: [entitlementDays, approvedDays, requestedDays, remainingDays]
+      properties:
+        entitlementDays: {type: number, format: double}
+        approvedDays: {type: number, format: double}
+        requestedDays: {type: number, format: double}
+        remainingDays: {type: number, format: double}
     AlertKind: {type: string, enum: [absence_decided, absence_requested, assignment_assigned, booking_cancelled, concern_raised, cover_requested, pool_starting_soon, statement_due, statement_reopened, task_assigned]}
     Alert:
       type: object
@@ -1911,6 +2081,23 @@ components:
           maxItems: 5
           items: {$ref: '#/components/schemas/Activity'}
         roundingMinutes: {type: integer, minimum: 1, maximum: 1440, default: 1}
+    StaffStatus: {type: string, enum: [working, on_assignment, absent, 'off']}
+    StaffMember:
+      type: object
+      required: [userId, displayName, role, status, hasRunningTimer, monthMinutes]
+      properties:
+        userId: {$ref: '#/components/schemas/Id'}
+        displayName: {type: string}
+        role: {$ref: '#/components/schemas/Role'}
+        status: {$ref: '#/components/schemas/StaffStatus'}
+        hasRunningTimer: {type: boolean}
+        monthMinutes: {type: integer}
+    StaffList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/StaffMember'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
     StatementStatus: {type: string, enum: [open, submitted, locked]}
     MonthStatement:
       type: object

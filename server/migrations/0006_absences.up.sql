@@ -23,9 +23,15 @@ CREATE TABLE absences (
     FOREIGN KEY (org_id, decided_by) REFERENCES users (org_id, id),
     FOREIGN KEY (org_id, cover_recipient_id) REFERENCES users (org_id, id),
     CHECK (end_date >= start_date),
-    CHECK (half_day_period IS NULL OR end_date = start_date)
+    CHECK (half_day_period IS NULL OR end_date = start_date),
+    -- Sickness may fall into a vacation, so each kind is checked against itself and against 'other'.
+    CONSTRAINT absences_no_vacation_overlap EXCLUDE USING gist (user_id WITH =, tstzrange(start_at, end_at) WITH &&)
+        WHERE (status IN ('requested', 'approved') AND kind <> 'sick'),
+    CONSTRAINT absences_no_sickness_overlap EXCLUDE USING gist (user_id WITH =, tstzrange(start_at, end_at) WITH &&)
+        WHERE (status IN ('requested', 'approved') AND kind <> 'vacation')
 );
 CREATE INDEX absences_by_user ON absences (user_id, end_at);
+CREATE INDEX absences_by_start ON absences (org_id, start_date, id);
 CREATE TRIGGER publish AFTER INSERT OR UPDATE ON absences
     FOR EACH ROW EXECUTE FUNCTION publish_row('absence');
 

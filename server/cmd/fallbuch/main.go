@@ -32,6 +32,7 @@ func newRootCommand() *cobra.Command {
 	root.AddCommand(newGenerateKeysCommand(), newMigrateCommand(), newServeCommand())
 	root.AddCommand(newCreateOrganisationCommand())
 	root.AddCommand(newVerifyAuditCommand())
+	root.AddCommand(newImportCommands()...)
 	return root
 }
 

@@ -1,6 +1,15 @@
+// Package absence keeps sick reports, vacation and other absences, and the decisions on them.
 package absence
 
-import "fallbuch/server/internal/feature"
+import (
+	"github.com/google/uuid"
 
-// Module lists the sync entities and jobs of this package.
-var Module = feature.Module{}
+	"fallbuch/server/internal/api"
+	"fallbuch/server/internal/feature"
+	"fallbuch/server/internal/feed"
+)
+
+// Module syncs a user's own absences, and everybody's to coordinators.
+var Module = feature.Module{SyncEntities: []feed.Entity{
+	feed.NewEntity(api.EntityAbsence, "readable_absences", listByIDs, func(record api.Absence) uuid.UUID { return record.ID }),
+}}

@@ -11,12 +11,25 @@ import (
 	"fallbuch/server/internal/api"
 )
 
-// rickar/cal lacks this holiday of Mecklenburg-Western Pomerania.
-var womensDayMV = de.Frauentag.Clone(&cal.Holiday{StartYear: 2023})
+const easterToPentecostDays = 49
+
+// The holidays that rickar/cal lacks. Those of single municipalities, such as 15 August in most
+// of Bavaria, are an organisation's extra days off.
+var (
+	womensDayMV    = de.Frauentag.Clone(&cal.Holiday{StartYear: 2023})
+	easterSundayBB = &cal.Holiday{Name: "Ostersonntag", Func: cal.CalcEasterOffset}
+	whitSundayBB   = &cal.Holiday{Name: "Pfingstsonntag", Offset: easterToPentecostDays, Func: cal.CalcEasterOffset}
+	liberationBE   = &cal.Holiday{
+		Name: "Tag der Befreiung", Month: time.May, Day: 8, StartYear: 2025, EndYear: 2025, Func: cal.CalcDayOfMonth,
+	}
+	uprisingBE = &cal.Holiday{
+		Name: "Jahrestag des 17. Juni 1953", Month: time.June, Day: 17, StartYear: 2028, EndYear: 2028, Func: cal.CalcDayOfMonth,
+	}
+)
 
 var holidaysByState = map[api.FederalState][]*cal.Holiday{
-	api.FederalStateBB: de.HolidaysBB,
-	api.FederalStateBE: de.HolidaysBE,
+	api.FederalStateBB: append(slices.Clone(de.HolidaysBB), easterSundayBB, whitSundayBB),
+	api.FederalStateBE: append(slices.Clone(de.HolidaysBE), liberationBE, uprisingBE),
 	api.FederalStateBW: de.HolidaysBW,
 	api.FederalStateBY: de.HolidaysBY,
 	api.FederalStateHB: de.HolidaysHB,
