@@ -27,7 +27,9 @@ type Cell struct {
 type Table struct {
 	Columns []Column
 	Rows    [][]Cell
-	// TrailingHeight keeps the last row on one page with that much following content, such as totals.
+	// Total is an optional row that stays on the page of the last row.
+	Total []Cell
+	// TrailingHeight keeps that much following content on the same page too.
 	TrailingHeight float64
 }
 
@@ -42,6 +44,11 @@ func NewCell(style Style, text string) Cell {
 	return Cell{Spans: []Span{{text, style}}}
 }
 
+// AddLine adds text below the cell's text.
+func (c *Cell) AddLine(style Style, text string) {
+	c.Spans = append(c.Spans, Span{"\n" + text, style})
+}
+
 // WriteTable writes the table across as many pages as it needs.
 func (d *Document) WriteTable(table Table) {
 	titles := make([]Cell, len(table.Columns))
@@ -49,11 +56,12 @@ func (d *Document) WriteTable(table Table) {
 		titles[index] = NewCell(styleTableHeader, column.Title)
 	}
 	header := d.measureRow(table.Columns, titles)
+	total := d.measureRow(table.Columns, table.Total)
 	for index, cells := range table.Rows {
 		row := d.measureRow(table.Columns, cells)
 		requiredHeight := row.height
 		if index == len(table.Rows)-1 {
-			requiredHeight += table.TrailingHeight
+			requiredHeight += total.height + table.TrailingHeight
 		}
 		if index == 0 || !d.fits(requiredHeight) {
 			d.Reserve(header.height + requiredHeight)
@@ -64,6 +72,7 @@ func (d *Document) WriteTable(table Table) {
 		d.drawRow(table.Columns, row)
 		d.WriteRule()
 	}
+	d.drawRow(table.Columns, total)
 }
 
 // WriteRow writes cells side by side, without a header or a rule.
