@@ -1049,6 +1049,51 @@ paths:
       responses:
         '204': {description: Success.}
         default: {$ref: '#/components/responses/Problem'}
+  /clients/{id}/service-records/{month}:
+    get:
+      operationId: getServiceRecord
+      summary: Returns a client's service record (Leistungsnachweis) as JSON, or as PDF or CSV if `Accept` names one. PDF and CSV are audited.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/MonthPath'
+        - $ref: '#/components/parameters/Accept'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ServiceRecord'}
+            application/pdf:
+              schema: {type: string, format: binary}
+            text/csv:
+              schema: {type: string, format: binary}
+        default: {$ref: '#/components/responses/Problem'}
+  /service-records/{month}:
+    get:
+      operationId: listServiceRecords
+      summary: Summarises the service record of every client with entries in a month. Managers only.
+      parameters:
+        - $ref: '#/components/parameters/MonthPath'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ServiceRecordSummaryList'}
+        default: {$ref: '#/components/responses/Problem'}
+  /service-records/{month}/archive:
+    get:
+      operationId: exportServiceRecords
+      summary: Streams the same service records as a ZIP with one PDF each. Managers only. Audited.
+      parameters:
+        - $ref: '#/components/parameters/MonthPath'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/zip:
+              schema: {type: string, format: binary}
+        default: {$ref: '#/components/responses/Problem'}
   /staff:
     get:
       operationId: listStaff
@@ -1062,6 +1107,117 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/StaffList'}
+        default: {$ref: '#/components/responses/Problem'}
+  /statements:
+    get:
+      operationId: getStatementOverview
+      summary: Returns a month's statement of every active user and of every user with entries in it. Managers only.
+      parameters:
+        - {name: month, in: query, required: true, schema: {$ref: '#/components/schemas/Month'}}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MonthStatementList'}
+        default: {$ref: '#/components/responses/Problem'}
+  /statements/lock:
+    post:
+      operationId: lockSubmittedStatements
+      summary: Locks all submitted statements of a month that has ended, and returns them. Managers only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/LockStatementsInput'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MonthStatementList'}
+        default: {$ref: '#/components/responses/Problem'}
+  /statements/{userId}/{month}:
+    get:
+      operationId: getStatement
+      summary: Returns a statement with its entries and findings, to its owner and to managers.
+      parameters:
+        - $ref: '#/components/parameters/StatementUserId'
+        - $ref: '#/components/parameters/MonthPath'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/StatementDetail'}
+        default: {$ref: '#/components/responses/Problem'}
+  /statements/{userId}/{month}/submit:
+    post:
+      operationId: submitStatement
+      summary: Submits an open statement, as its owner or a manager. 409 `timer_running` names the timer in `conflictingId`.
+      parameters:
+        - $ref: '#/components/parameters/StatementUserId'
+        - $ref: '#/components/parameters/MonthPath'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MonthStatement'}
+        default: {$ref: '#/components/responses/Problem'}
+  /statements/{userId}/{month}/reopen:
+    post:
+      operationId: reopenStatement
+      summary: Reopens a submitted statement and alerts its owner. Managers only.
+      parameters:
+        - $ref: '#/components/parameters/StatementUserId'
+        - $ref: '#/components/parameters/MonthPath'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ReopenStatementInput'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MonthStatement'}
+        default: {$ref: '#/components/responses/Problem'}
+  /statements/{userId}/{month}/lock:
+    post:
+      operationId: lockStatement
+      summary: Locks a statement for good and mails the audit checkpoint to the managers. Managers only.
+      description: 409 `invalid_status_transition` unless it is submitted, and `month_not_ended` before the month's end.
+      parameters:
+        - $ref: '#/components/parameters/StatementUserId'
+        - $ref: '#/components/parameters/MonthPath'
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MonthStatement'}
+        default: {$ref: '#/components/responses/Problem'}
+  /time-entry-exports/{month}:
+    get:
+      operationId: exportTimeEntries
+      summary: Returns a month's finished entries as XLSX, or as CSV if `Accept` names it. Audited.
+      parameters:
+        - $ref: '#/components/parameters/MonthPath'
+        - $ref: '#/components/parameters/Accept'
+        - name: userId
+          in: query
+          description: Limits the export to one statement. Only a manager omits it.
+          schema: {$ref: '#/components/schemas/Id'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema: {type: string, format: binary}
+            text/csv:
+              schema: {type: string, format: binary}
         default: {$ref: '#/components/responses/Problem'}
   /sync:
     get:
@@ -1222,6 +1378,9 @@ components:
     PlanningFrom: {name: from, in: query, required: true, schema: {$ref: '#/components/schemas/Timestamp'}}
     PlanningUntil: {name: until, in: query, required: true, description: Exclusive., schema: {$ref: '#/components/schemas/Timestamp'}}
     PlanningUserId: {name: userId, in: query, description: Limits the list to one user's calendar., schema: {$ref: '#/components/schemas/Id'}}
+    StatementUserId: {name: userId, in: path, required: true, schema: {$ref: '#/components/schemas/Id'}}
+    MonthPath: {name: month, in: path, required: true, schema: {$ref: '#/components/schemas/Month'}}
+    Accept: {name: Accept, in: header, schema: {type: string}}
   responses:
     Problem:
       description: The request was refused or failed.
@@ -2081,6 +2240,103 @@ components:
           maxItems: 5
           items: {$ref: '#/components/schemas/Activity'}
         roundingMinutes: {type: integer, minimum: 1, maximum: 1440, default: 1}
+    ServiceRecord:
+      type: object
+      description: '`provisional` holds until the month has ended and every statement that feeds the record is locked.'
+      required: [clientId, clientName, fileNumber, birthDate, month, providerName, provisional, workedMinutes, billableMinutes, overQuotaMinutes, sections]
+      properties:
+        clientId: {$ref: '#/components/schemas/Id'}
+        clientName: {type: string}
+        fileNumber: {type: string}
+        birthDate: {$ref: '#/components/schemas/Date'}
+        month: {$ref: '#/components/schemas/Month'}
+        providerName: {type: string}
+        providerAddress: {type: string}
+        provisional: {type: boolean}
+        workedMinutes: {type: integer}
+        billableMinutes: {type: integer}
+        overQuotaMinutes: {type: integer, description: The part of `billableMinutes` that exceeds a quota.}
+        sections: {type: array, items: {$ref: '#/components/schemas/ServiceRecordSection'}}
+    ServiceRecordSection:
+      type: object
+      description: One quota that the month touches. A last section without `quota` holds the entries outside every quota.
+      required: [entries, periods, workedMinutes, billableMinutes, overQuotaMinutes]
+      properties:
+        quota: {$ref: '#/components/schemas/ServiceRecordQuota'}
+        entries: {type: array, items: {$ref: '#/components/schemas/ServiceRecordEntry'}}
+        periods: {type: array, items: {$ref: '#/components/schemas/ServiceRecordPeriod'}}
+        workedMinutes: {type: integer}
+        billableMinutes: {type: integer}
+        overQuotaMinutes: {type: integer}
+    ServiceRecordQuota:
+      type: object
+      required: [id, payerName, payerReference, legalBasis, validFrom, validUntil, quotaMinutes, quotaPeriod, roundingMinutes]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        payerName: {type: string}
+        payerReference: {type: string}
+        legalBasis: {type: string}
+        validFrom: {$ref: '#/components/schemas/Date'}
+        validUntil: {$ref: '#/components/schemas/Date'}
+        quotaMinutes: {type: integer}
+        quotaPeriod: {$ref: '#/components/schemas/QuotaPeriod'}
+        roundingMinutes: {type: integer}
+    ServiceRecordPeriod:
+      type: object
+      description: A week, month or whole approval that the month touches, cut to the quota's dates.
+      required: [from, until, earlierMinutes, billableMinutes, remainingMinutes, overQuotaMinutes]
+      properties:
+        from: {$ref: '#/components/schemas/Date'}
+        until: {$ref: '#/components/schemas/Date'}
+        earlierMinutes: {type: integer, description: The billable minutes of this period in earlier months.}
+        billableMinutes: {type: integer}
+        remainingMinutes: {type: integer}
+        overQuotaMinutes: {type: integer}
+    ServiceRecordEntry:
+      type: object
+      required: [timeEntryId, userId, workerName, date, start, end, breakMin, activity, workedMinutes, billableMinutes, overQuotaMinutes, signatures, signedTimesDiffer]
+      properties:
+        timeEntryId: {$ref: '#/components/schemas/Id'}
+        userId: {$ref: '#/components/schemas/Id'}
+        workerName: {type: string}
+        date: {$ref: '#/components/schemas/Date'}
+        start: {$ref: '#/components/schemas/Timestamp'}
+        end: {$ref: '#/components/schemas/Timestamp'}
+        breakMin: {type: integer}
+        activity: {$ref: '#/components/schemas/Activity'}
+        workedMinutes: {type: integer}
+        billableMinutes: {type: integer}
+        overQuotaMinutes: {type: integer}
+        signatures: {type: array, items: {$ref: '#/components/schemas/ServiceRecordSignature'}}
+        signedStart: {$ref: '#/components/schemas/Timestamp'}
+        signedEnd: {$ref: '#/components/schemas/Timestamp'}
+        signedTimesDiffer: {type: boolean}
+    ServiceRecordSignature:
+      type: object
+      required: [signerName, signerRole, svgPath]
+      properties:
+        signerName: {type: string}
+        signerRole: {$ref: '#/components/schemas/SignerRole'}
+        svgPath: {type: string}
+    ServiceRecordSummary:
+      type: object
+      required: [clientId, clientName, fileNumber, provisional, workedMinutes, billableMinutes, overQuotaMinutes, outsideQuotaMinutes]
+      properties:
+        clientId: {$ref: '#/components/schemas/Id'}
+        clientName: {type: string}
+        fileNumber: {type: string}
+        provisional: {type: boolean}
+        workedMinutes: {type: integer}
+        billableMinutes: {type: integer}
+        overQuotaMinutes: {type: integer}
+        outsideQuotaMinutes: {type: integer}
+    ServiceRecordSummaryList:
+      type: object
+      description: Always complete, so `nextCursor` is null.
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ServiceRecordSummary'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
     StaffStatus: {type: string, enum: [working, on_assignment, absent, 'off']}
     StaffMember:
       type: object
@@ -2101,6 +2357,7 @@ components:
     StatementStatus: {type: string, enum: [open, submitted, locked]}
     MonthStatement:
       type: object
+      description: A month that has no statement in the change feed is open. `reopenReason` is set from a reopening until the next submission.
       required: [id, userId, month, totalMinutes, status]
       properties:
         id: {$ref: '#/components/schemas/Id'}
@@ -2108,7 +2365,56 @@ components:
         month: {$ref: '#/components/schemas/Month'}
         totalMinutes: {type: integer}
         status: {$ref: '#/components/schemas/StatementStatus'}
+        submittedBy: {$ref: '#/components/schemas/Id'}
+        submittedAt: {$ref: '#/components/schemas/Timestamp'}
         lockedBy: {$ref: '#/components/schemas/Id'}
+        lockedAt: {$ref: '#/components/schemas/Timestamp'}
+        reopenReason: {type: string}
+    MonthStatementList:
+      type: object
+      description: Always complete, so `nextCursor` is null.
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/MonthStatement'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
+    StatementDetail:
+      allOf:
+        - $ref: '#/components/schemas/MonthStatement'
+        - type: object
+          required: [billableMinutes, entries, findings]
+          properties:
+            billableMinutes: {type: integer}
+            entries: {type: array, items: {$ref: '#/components/schemas/TimeEntry'}}
+            findings: {type: array, items: {$ref: '#/components/schemas/StatementFinding'}}
+    StatementFindingKind:
+      type: string
+      enum: [timer_running, documentation_missing, documentation_not_final, signature_missing, signed_times_differ, time_entry_missing, over_quota, outside_quota]
+    StatementFinding:
+      type: object
+      description: |
+        Something to check before the month is submitted. Only `timer_running` refuses a submission.
+        Findings about documentation and quotas cover the clients that the caller reads.
+      required: [kind, clientId, start]
+      properties:
+        kind: {$ref: '#/components/schemas/StatementFindingKind'}
+        clientId: {$ref: '#/components/schemas/Id'}
+        timeEntryId: {$ref: '#/components/schemas/Id'}
+        docId: {$ref: '#/components/schemas/Id'}
+        start: {$ref: '#/components/schemas/Timestamp'}
+        end: {$ref: '#/components/schemas/Timestamp'}
+        minutes: {type: integer, description: The minutes over or outside the quota.}
+    ReopenStatementInput:
+      type: object
+      additionalProperties: false
+      required: [reason]
+      properties:
+        reason: {$ref: '#/components/schemas/RequiredText'}
+    LockStatementsInput:
+      type: object
+      additionalProperties: false
+      required: [month]
+      properties:
+        month: {$ref: '#/components/schemas/Month'}
     Change:
       type: object
       required: [entity, id, record]

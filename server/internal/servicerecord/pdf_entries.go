@@ -43,7 +43,8 @@ func buildEntryRows(entry api.ServiceRecordEntry, location *time.Location) [][]p
 		billable.AddLine(styleFlag, fmt.Sprintf("davon %d über Kontingent", entry.OverQuotaMinutes))
 	}
 	signatures := api.MapSlice(entry.Signatures, func(signature api.ServiceRecordSignature) pdf.Cell {
-		cell := pdf.NewCell(pdf.StyleCaption, signature.SignerName)
+		// A row never breaks across pages, so the name is cut to a few lines.
+		cell := pdf.NewCell(pdf.StyleCaption, fmt.Sprintf("%.100s", signature.SignerName))
 		cell.SignaturePath = signature.SvgPath
 		if entry.SignedTimesDiffer {
 			cell.AddLine(styleFlag, "Abweichend: bestätigt "+formatSignedTimes(entry, location))
