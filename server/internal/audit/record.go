@@ -32,8 +32,10 @@ func hashRecords(ctx context.Context, db querier, orgID uuid.UUID, entity api.En
 	for _, id := range ids {
 		hashes[id] = absentRecordHash
 	}
+	// pgx encodes [16]byte several times faster than uuid.UUID, which it converts through text.
+	binaryIDs := api.MapSlice(ids, func(id uuid.UUID) [16]byte { return id })
 	table := recordTables[entity]
-	rows, err := db.Query(ctx, "SELECT "+table.fields+" FROM "+table.name+" WHERE org_id = $1 AND id = ANY ($2)", orgID, ids)
+	rows, err := db.Query(ctx, "SELECT "+table.fields+" FROM "+table.name+" WHERE org_id = $1 AND id = ANY ($2)", orgID, binaryIDs)
 	if err != nil {
 		return nil, fmt.Errorf("read %s for record hashes: %w", table.name, err)
 	}

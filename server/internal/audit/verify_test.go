@@ -14,6 +14,7 @@ import (
 	"fallbuch/server/internal/api"
 	"fallbuch/server/internal/apitest"
 	"fallbuch/server/internal/audit"
+	"fallbuch/server/internal/database/queries"
 )
 
 // fixture is a chain that ends with a time entry, after a final visit and a signed draft.
@@ -152,6 +153,15 @@ func TestVerify_NamesDeletedRecord(t *testing.T) {
 	assert.Equal(t, []uuid.UUID{f.timeEntryID}, f.listNamedIDs(nil))
 }
 
+func TestVerify_ChecksEveryEvent(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	f.execWithoutTriggers("UPDATE audit_events SET at = at + interval '1 second'")
+
+	assert.Len(t, f.verify(nil), int(f.checkpoint.EventCount))
+}
+
 func TestVerify_NamesRecordOfDeletedEvent(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
@@ -206,7 +216,9 @@ func TestVerify_DetectsRecomputedChainThroughCheckpoint(t *testing.T) {
 }
 
 func (f fixture) recomputeChain() {
-	page, err := f.org.Store.Queries.PageAuditEvents(f.t.Context(), f.org.ID, 0, 100)
+	page, err := f.org.Store.Queries.PageAuditEvents(f.t.Context(), queries.PageAuditEventsParams{
+		OrgID: f.org.ID, LastSequence: f.checkpoint.EventCount, RowLimit: 100,
+	})
 	require.NoError(f.t, err)
 	recordHashes, err := audit.HashRecords(f.t.Context(), f.org.Store.Pool, f.org.ID, api.EntityDocumentation, []uuid.UUID{f.final.DocID})
 	require.NoError(f.t, err)

@@ -13,5 +13,9 @@ SELECT sqlc.embed(audit_events),
            WHERE later.entity_id = audit_events.entity_id AND later.sequence > audit_events.sequence
              AND later.org_id = audit_events.org_id AND later.entity = audit_events.entity AND later.record_hash <> ''
        )))::boolean AS describes_record
-FROM audit_events WHERE audit_events.org_id = @org_id AND audit_events.sequence > @after_sequence
+FROM audit_events
+WHERE audit_events.org_id = @org_id AND audit_events.sequence > @after_sequence AND audit_events.sequence <= @last_sequence
 ORDER BY audit_events.sequence LIMIT @row_limit::integer;
+
+-- name: GetLastAuditEventUpTo :one
+SELECT sequence, hash FROM audit_events WHERE org_id = @org_id AND sequence <= @sequence ORDER BY sequence DESC LIMIT 1;
