@@ -1,12 +1,10 @@
 package servicerecord
 
 import (
-	"archive/zip"
 	"context"
 	"fmt"
 	"io"
 	"regexp"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -62,32 +60,6 @@ func ExportArchive(ctx context.Context, store *database.Store, actor access.Acto
 		ContentType: "application/zip",
 		Write:       func(w io.Writer) error { return writeArchive(w, records, month, metadata) },
 	}, err
-}
-
-func writeArchive(w io.Writer, records []api.ServiceRecord, month yearmonth.Month, metadata pdf.Metadata) error {
-	archive := zip.NewWriter(w)
-	// File numbers such as 27/1 and 27.1 share a base name, and most file systems ignore case.
-	countsByName := map[string]int{}
-	for _, record := range records {
-		content, err := renderPDF(record, month, metadata)
-		if err != nil {
-			return fmt.Errorf("render service record of client %s: %w", record.ClientID, err)
-		}
-		name := getBaseName(record)
-		countsByName[strings.ToLower(name)]++
-		if count := countsByName[strings.ToLower(name)]; count > 1 {
-			name = fmt.Sprintf("%s_%d", name, count)
-		}
-		// A PDF's streams are compressed already.
-		member, err := archive.CreateHeader(&zip.FileHeader{Name: name + ".pdf", Method: zip.Store, Modified: metadata.CreatedAt})
-		if err == nil {
-			_, err = member.Write(content)
-		}
-		if err != nil {
-			return fmt.Errorf("write service record of client %s: %w", record.ClientID, err)
-		}
-	}
-	return archive.Close()
 }
 
 // auditExport returns the footer's data, whose checkpoint includes this export.
