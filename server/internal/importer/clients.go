@@ -42,7 +42,8 @@ var statusChoices = choices[api.ClientStatus]{
 	{api.ClientStatusClosed, []string{"beendet", "closed", "abgeschlossen", "geschlossen"}},
 }
 
-var fourDigits = regexp.MustCompile(`^\d{4}$`)
+// A spreadsheet that treats a postcode as a number drops its leading zero or adds separators.
+var postcodeAsNumber = regexp.MustCompile(`^(\d{4}|\d{1,2}[., ]\d{3}|\d+[.,]\d+(E\+\d+)?)$`)
 
 // ImportClients creates or updates clients by file number.
 func ImportClients(ctx context.Context, store *database.Store, actor access.Actor, file io.Reader, options Options) (Report, error) {
@@ -106,8 +107,8 @@ func readClient(current *row, input api.ClientInput) api.ClientInput {
 	input.Custody = current.getOptionalText("custody", input.Custody)
 	input.Language = current.getOptionalText("language", input.Language)
 	input.SafetyNote = current.getOptionalText("safetyNote", input.SafetyNote)
-	if postcode := current.getText("postcode"); fourDigits.MatchString(postcode) {
-		current.addError("postcode", "%q has 4 digits: restore the leading zero, or write a foreign postcode as A-%s", postcode, postcode)
+	if postcode := current.getText("postcode"); postcodeAsNumber.MatchString(postcode) {
+		current.addError("postcode", "%q is not 5 digits: format the column as text, and write a foreign postcode as A-1010", postcode)
 	}
 
 	hasClosingDay := current.getText("closedOn") != ""

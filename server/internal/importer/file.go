@@ -61,6 +61,8 @@ func readSheets(file io.Reader, encodingName string) ([]sheet, error) {
 	switch {
 	case err != nil:
 		return nil, fmt.Errorf("read file: %w", err)
+	case len(content) == 0:
+		return nil, errors.New("the file is empty")
 	case len(content) > maxFileBytes:
 		return nil, fmt.Errorf("the file must have at most %d MiB", maxFileBytes>>20)
 	case bytes.HasPrefix(content, []byte(legacyXLSSignature)):
@@ -87,7 +89,7 @@ func decodeText(content []byte, encodingName string) (string, error) {
 	}
 	// A decoder turns the bytes that it cannot read into utf8.RuneError.
 	if bytes.ContainsAny(content, "\x00"+string(utf8.RuneError)) {
-		return "", fmt.Errorf("the file is not %s text: pass --encoding windows-1252 for Excel's \"CSV\", "+
+		return "", fmt.Errorf("the file is not %s text, since it has invalid or NUL bytes: pass --encoding windows-1252 for Excel's \"CSV\", "+
 			"or --encoding utf-16 for its \"Unicode Text\"", cmp.Or(encodingName, "UTF-8"))
 	}
 	return strings.NewReplacer("\uFEFF", "", "\r\n", "\n", "\r", "\n").Replace(string(content)), nil
@@ -142,7 +144,7 @@ func newCSVReader(text string, delimiter rune) *csv.Reader {
 }
 
 func newTextCell(text string) cell {
-	return cell{text: strings.TrimSpace(norm.NFC.String(text))}
+	return cell{text: strings.TrimSpace(norm.NFC.String(strings.ReplaceAll(text, "\u00A0", " ")))}
 }
 
 func readWorkbook(content []byte) ([]sheet, error) {

@@ -122,7 +122,7 @@ func TestImportClients_ReportsEveryFaultAndSavesNothing(t *testing.T) {
 row 5, column "Vorname": the cell must not be empty
 row 5, column "Geburtsdatum": "31.02.2019" is not a date: write it as 14.01.2027 or 2027-01-14
 row 6, column "Aktenzeichen": row 4 describes the same record
-row 6, column "PLZ": "1067" has 4 digits: restore the leading zero, or write a foreign postcode as A-1067
+row 6, column "PLZ": "1067" is not 5 digits: format the column as text, and write a foreign postcode as A-1010
 row 6, column "Zuständig": no user has the username "nobody": import the users first
 row 7, column "Geburtsdatum": the date is in the future
 row 7, column "Vorname": firstName: maximum string length is 200

@@ -30,7 +30,7 @@ func (r *row) addError(field, format string, args ...any) {
 		return
 	}
 	r.invalidFields = append(r.invalidFields, field)
-	rowError := RowError{RowNumber: r.number, Column: field, Message: fmt.Sprintf(format, args...)}
+	rowError := RowError{RowNumber: r.number, Message: fmt.Sprintf(format, args...)}
 	if index, isPresent := r.table.indexByField[field]; isPresent {
 		rowError.Column = r.table.headers[index]
 	}

@@ -26,7 +26,7 @@ func TestReadTable_ReadsCSVForms(t *testing.T) {
 		"tabs":                 "Gültig von\t\tPayer\n4,5\t\tMüller",
 		"upper case":           "KOSTENTRAEGER;GÜLTIG VON\nMüller;4,5",
 		"byte order mark":      "\uFEFF\"Payer\";Valid from\r\nMüller;4,5\r\n",
-		"title and empty rows": "Liste \"2027\", Team Nord;\n\nPayer;Valid from\n;\n Müller ;4,5\n;;\n",
+		"title and empty rows": "Liste \"2027\", Team Nord;\n\nPayer;Valid from\n;\n\u00A0Müller ;4,5\n;;\n",
 		"combining diaeresis":  "Kostentra\u0308ger;Valid from\nMu\u0308ller;4,5",
 	}
 	for form, content := range contentByForm {
@@ -41,16 +41,16 @@ func TestReadTable_ReadsCSVForms(t *testing.T) {
 func TestReadTable_RefusesUnreadableFiles(t *testing.T) {
 	t.Parallel()
 	contentByMessage := map[string]string{
-		"--encoding windows-1252":         "Payer;Valid from\nM\xfcller;1",
-		"--encoding utf-16":               "P\x00a\x00",
-		`missing are "Gültig von"`:        "Payer;Start\nMüller;1",
-		"no row below its header":         "Payer;Valid from\n",
-		"mean the same":                   "Payer;Kostenträger;Valid from\na;b;1",
-		"the CSV is malformed":            "Payer;Valid from\n\"Müller;1\nMeier;2",
-		"at most 20000 rows":              "Payer;Valid from\n" + strings.Repeat("a;1\n", maxRowCount),
-		"at most 20 MiB":                  strings.Repeat("a", maxFileBytes+1),
-		"not a readable XLSX":             zipSignature,
-		"no header row has the required ": "",
+		"--encoding windows-1252":  "Payer;Valid from\nM\xfcller;1",
+		"--encoding utf-16":        "P\x00a\x00",
+		`missing are "Gültig von"`: "Payer;Start\nMüller;1",
+		"no row below its header":  "Payer;Valid from\n",
+		"mean the same":            "Payer;Kostenträger;Valid from\na;b;1",
+		"the CSV is malformed":     "Payer;Valid from\n\"Müller;1\nMeier;2",
+		"at most 20000 rows":       "Payer;Valid from\n" + strings.Repeat("a;1\n", maxRowCount),
+		"at most 20 MiB":           strings.Repeat("a", maxFileBytes+1),
+		"not a readable XLSX":      zipSignature,
+		"the file is empty":        "",
 	}
 	for expectedMessage, content := range contentByMessage {
 		_, err := readTable(strings.NewReader(content), "", testColumns)
@@ -112,7 +112,7 @@ func TestParseHours_ReadsStoredValueOfFormattedCell(t *testing.T) {
 
 func TestParseHours_ReadsSpellings(t *testing.T) {
 	t.Parallel()
-	for text, expected := range map[string]int{"19,5": 1170, "19.50": 1170, "19:30": 1170, "4 Std.": 240, "1.200,5": 72030} {
+	for text, expected := range map[string]int{"19,5": 1170, "19.50": 1170, "19:30": 1170, "4 Std.": 240, "2.4E+01": 1440, "1.200,5": 72030} {
 		actual, err := parseHours(cell{text: text})
 
 		require.NoError(t, err, text)
@@ -122,7 +122,7 @@ func TestParseHours_ReadsSpellings(t *testing.T) {
 
 func TestParsers_RefuseAmbiguousText(t *testing.T) {
 	t.Parallel()
-	for _, text := range []string{"1.200", "1,200", "-1", "NaN", "1e3", "01/02/2027", "04.05.19", "Fr-Mo"} {
+	for _, text := range []string{"1.200", "1,200", "-1", "NaN", "1e99", "01/02/2027", "04.05.19", "Fr-Mo"} {
 		_, hoursErr := parseHours(cell{text: text})
 		_, dateErr := parseDate(cell{text: text})
 		_, weekdaysErr := parseWeekdays(cell{text: text})

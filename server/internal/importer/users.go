@@ -124,7 +124,7 @@ func readUser(current *row, input api.UserInput, currentYear int) api.UserInput 
 	joinedName := strings.TrimSpace(current.getText("firstName") + " " + current.getText("lastName"))
 	input.DisplayName = cmp.Or(current.getText("displayName"), joinedName, input.DisplayName)
 	if input.DisplayName == "" {
-		current.addError("displayName", `a new user needs "Name", or "Vorname" and "Nachname"`)
+		current.addError("displayName", `a new user needs a value in the column "Name", or in "Vorname" and "Nachname"`)
 	}
 	input.Role = readValue(current, "role", input.Role, roleChoices.parse)
 	input.Active = readValue(current, "active", input.Active, booleanChoices.parse)

@@ -25,7 +25,7 @@ const (
 var (
 	dateLayouts     = []string{"2.1.2006", "2006-1-2", "2006/1/2"}
 	midnightSuffix  = regexp.MustCompile(`[ T]0?0:00(:00(\.0+)?)?Z?$`)
-	plainNumber     = regexp.MustCompile(`^\d+([.,]\d+)?$`)
+	plainNumber     = regexp.MustCompile(`^\d+([.,]\d+)?([eE][+-]?\d+)?$`)
 	ambiguousNumber = regexp.MustCompile(`^[1-9]\d{0,2}[.,]\d{3}$`)
 	germanThousands = regexp.MustCompile(`^\d{1,3}\.\d{3},\d+$`)
 	hoursAndMinutes = regexp.MustCompile(`^(\d{1,4}):([0-5]\d)(:00)?$`)
