@@ -1,0 +1,1 @@
+export type BackgroundService = Record<string, never>;

@@ -1,0 +1,3 @@
+import type { MediaService } from './media-types';
+
+export const media: MediaService = {};
