@@ -1,0 +1,8 @@
+import type { ScreenDefinitions } from '@/components/screen-definitions';
+
+export type MessagesRoutes = {
+  Messages: undefined;
+  Thread: { id: string };
+};
+
+export const messagesScreens: ScreenDefinitions<MessagesRoutes> = {};

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/screen';
+import { ConflictBanner } from '@/features/sync/conflict-banner';
+import { SyncPill } from '@/features/sync/sync-pill';
+
+export function StaffScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('navigation.staff')} actions={<SyncPill />}>
+      <ConflictBanner />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function TaskReminders() {
+  return null;
+}

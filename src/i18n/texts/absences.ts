@@ -1,0 +1,9 @@
+export const en = {
+  absences: {},
+  errors: {},
+};
+
+export const de: typeof en = {
+  absences: {},
+  errors: {},
+};

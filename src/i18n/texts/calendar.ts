@@ -1,0 +1,9 @@
+export const en = {
+  calendar: {},
+  errors: {},
+};
+
+export const de: typeof en = {
+  calendar: {},
+  errors: {},
+};

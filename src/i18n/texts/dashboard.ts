@@ -1,0 +1,9 @@
+export const en = {
+  dashboard: {},
+  errors: {},
+};
+
+export const de: typeof en = {
+  dashboard: {},
+  errors: {},
+};

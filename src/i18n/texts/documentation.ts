@@ -1,0 +1,9 @@
+export const en = {
+  documentation: {},
+  errors: {},
+};
+
+export const de: typeof en = {
+  documentation: {},
+  errors: {},
+};

@@ -1,0 +1,9 @@
+export const en = {
+  files: {},
+  errors: {},
+};
+
+export const de: typeof en = {
+  files: {},
+  errors: {},
+};

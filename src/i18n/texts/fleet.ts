@@ -1,0 +1,9 @@
+export const en = {
+  fleet: {},
+  errors: {},
+};
+
+export const de: typeof en = {
+  fleet: {},
+  errors: {},
+};

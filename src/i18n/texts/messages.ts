@@ -1,0 +1,9 @@
+export const en = {
+  messages: {},
+  errors: {},
+};
+
+export const de: typeof en = {
+  messages: {},
+  errors: {},
+};

@@ -1,0 +1,9 @@
+export const en = {
+  notices: {},
+  errors: {},
+};
+
+export const de: typeof en = {
+  notices: {},
+  errors: {},
+};

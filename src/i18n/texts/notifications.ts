@@ -1,0 +1,9 @@
+export const en = {
+  notifications: {},
+  errors: {},
+};
+
+export const de: typeof en = {
+  notifications: {},
+  errors: {},
+};

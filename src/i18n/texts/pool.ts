@@ -1,0 +1,9 @@
+export const en = {
+  pool: {},
+  errors: {},
+};
+
+export const de: typeof en = {
+  pool: {},
+  errors: {},
+};

@@ -1,0 +1,9 @@
+export const en = {
+  quotas: {},
+  errors: {},
+};
+
+export const de: typeof en = {
+  quotas: {},
+  errors: {},
+};

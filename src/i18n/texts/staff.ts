@@ -1,0 +1,9 @@
+export const en = {
+  staff: {},
+  errors: {},
+};
+
+export const de: typeof en = {
+  staff: {},
+  errors: {},
+};

@@ -1,0 +1,9 @@
+export const en = {
+  statements: {},
+  errors: {},
+};
+
+export const de: typeof en = {
+  statements: {},
+  errors: {},
+};

@@ -1,0 +1,9 @@
+export const en = {
+  tasks: {},
+  errors: {},
+};
+
+export const de: typeof en = {
+  tasks: {},
+  errors: {},
+};

@@ -1,0 +1,9 @@
+export const en = {
+  time: {},
+  errors: {},
+};
+
+export const de: typeof en = {
+  time: {},
+  errors: {},
+};

@@ -1,0 +1,68 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { EmptyState } from '@/components/empty-state';
+import { SignInScreen } from '@/features/account/sign-in-screen';
+import { NotificationListener } from '@/features/notifications/notification-listener';
+import { TaskReminders } from '@/features/tasks/task-reminders';
+import { TimerReminder } from '@/features/time/timer-reminder';
+import { FormatProvider } from '@/i18n/use-format';
+import type { Session } from '@/session/session';
+import { SessionProvider, useSessionManager } from '@/session/session-context';
+
+import { NavigationRoot } from './navigation-root';
+import { RootNavigator } from './root-navigator';
+
+export function SessionGate() {
+  const { t } = useTranslation();
+  const manager = useSessionManager();
+  const state = useStore(manager.state);
+
+  useEffect(() => {
+    void manager.restore();
+    const subscription = AppState.addEventListener('change', () => void manager.restore());
+    return () => subscription.remove();
+  }, [manager]);
+
+  switch (state.name) {
+    case 'restoring':
+      return null;
+    case 'unavailable':
+      return (
+        <View className="flex-1 justify-center">
+          <EmptyState
+            icon="lock-closed-outline"
+            title={t('account.unavailableTitle')}
+            message={t('account.unavailableMessage')}
+            action={{ label: t('common.tryAgain'), onPress: () => void manager.restore() }}
+          />
+        </View>
+      );
+    case 'signedOut':
+      return (
+        <NavigationRoot>
+          <SignInScreen />
+        </NavigationRoot>
+      );
+    case 'signedIn':
+      return <SignedInApp session={state.session} />;
+  }
+}
+
+function SignedInApp({ session }: { session: Session }) {
+  useEffect(() => session.sync.start(), [session]);
+  return (
+    <SessionProvider session={session}>
+      <FormatProvider>
+        <NavigationRoot>
+          <RootNavigator />
+          <NotificationListener />
+          <TimerReminder />
+          <TaskReminders />
+        </NavigationRoot>
+      </FormatProvider>
+    </SessionProvider>
+  );
+}

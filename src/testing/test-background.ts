@@ -1,0 +1,5 @@
+import type { BackgroundService } from '@/device/background-types';
+
+export function createTestBackground(): BackgroundService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MediaService } from '@/device/media-types';
+
+export function createTestMedia(): MediaService {
+  return {};
+}
