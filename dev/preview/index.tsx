@@ -1,0 +1,27 @@
+import './preview.css';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/App';
+import { usePreferences } from '@/session/preferences';
+import { createSessionManager } from '@/session/session-manager';
+
+import { previewServices } from './stand-ins';
+
+declare global {
+  interface Window {
+    /** Set by the end-to-end tests, whose server has a different port in each run. */
+    previewApiUrl?: string;
+    /** Lets the screenshot run change theme and language without leaving the screen. */
+    setPreviewPreferences: typeof usePreferences.setState;
+  }
+}
+
+window.setPreviewPreferences = usePreferences.setState;
+
+const sessionManager = createSessionManager(
+  previewServices,
+  window.previewApiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? '',
+);
+
+registerRootComponent(() => <App device={previewServices} sessionManager={sessionManager} />);

@@ -1,0 +1,10 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push('wasm');
+config.watchFolders.push(path.join(__dirname, '../../src'));
+
+module.exports = withNativeWind(config, { input: './preview.css', inlineRem: 16 });

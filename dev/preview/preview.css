@@ -1,0 +1,17 @@
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
+/* Inputs draw their own focus frame. */
+input:focus,
+textarea:focus,
+[contenteditable]:focus {
+  outline: none;
+}
+
+/* A wide window shows the app at the width of a large phone. */
+#root {
+  max-width: 480px;
+  margin: 0 auto;
+  overflow: hidden;
+}

@@ -1,0 +1,3 @@
+import type { BackgroundService } from '@/device/background-types';
+
+export const background: BackgroundService = {};

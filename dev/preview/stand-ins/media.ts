@@ -1,0 +1,3 @@
+import type { MediaService } from '@/device/media-types';
+
+export const media: MediaService = {};

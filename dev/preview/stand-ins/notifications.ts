@@ -1,0 +1,3 @@
+import { createTestNotifications } from '@/testing/test-notifications';
+
+export const notifications = createTestNotifications();

@@ -1,0 +1,30 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+import { wrapSqliteDatabase } from '@/device/sqlite-connection';
+import type { FileStore, VaultService } from '@/device/types';
+
+/** The browser build of SQLite limits the length of file names. */
+const getDatabaseName = (userId: string) => `${userId.slice(0, 13)}.db`;
+
+function createFileStore(cache: Cache): FileStore {
+  return {
+    write: (name, bytes) => cache.put(`/${name}`, new Response(bytes.slice())),
+    async read(name) {
+      const response = await cache.match(`/${name}`);
+      return response ? new Uint8Array(await response.arrayBuffer()) : null;
+    },
+    remove: async (name) => void (await cache.delete(`/${name}`)),
+    list: async () => (await cache.keys()).map((request) => new URL(request.url).pathname.slice(1)),
+  };
+}
+
+export const vault: VaultService = {
+  open: async (userId) => ({
+    connection: wrapSqliteDatabase(await openDatabaseAsync(getDatabaseName(userId))),
+    files: createFileStore(await caches.open(userId)),
+  }),
+  async delete(userId) {
+    await deleteDatabaseAsync(getDatabaseName(userId));
+    await caches.delete(userId);
+  },
+};

@@ -1,0 +1,66 @@
+import { rmSync } from 'node:fs';
+import { createServer } from 'node:http';
+import path from 'node:path';
+
+import serveStatic from 'serve-handler';
+
+import {
+  buildServer,
+  createDatabaseIfMissing,
+  dropDatabase,
+  findFreePort,
+  generateKeys,
+  getDatabaseUrl,
+  runCommand,
+  startServer,
+  workDirectory,
+} from '../../dev/scripts/backend';
+import { exportPreview, previewOutputDirectory } from '../../dev/scripts/expo';
+import { seedDatabase } from '../../dev/seed';
+
+/** Starts the real server on a new database and serves the preview's production build. */
+export default async function setUpEnvironment() {
+  await buildServer();
+  // REUSE_PREVIEW saves the export while only tests change.
+  if (!process.env.REUSE_PREVIEW) exportPreview();
+
+  const databaseUrl = getDatabaseUrl(`fallbuch_e2e_${process.pid}`);
+  const address = `127.0.0.1:${await findFreePort()}`;
+  const apiUrl = `http://${address}`;
+  const fileDirectory = path.join(workDirectory, `e2e-files-${process.pid}`);
+  const environment = {
+    ...(await generateKeys()),
+    DATABASE_URL: databaseUrl,
+    LISTEN_ADDRESS: address,
+    FILE_DIRECTORY: fileDirectory,
+  };
+  await createDatabaseIfMissing(databaseUrl);
+  await runCommand(environment, 'migrate');
+  const server = await startServer(environment, apiUrl, path.join(workDirectory, 'e2e-server.log'));
+
+  const previewPort = await findFreePort();
+  const preview = createServer(
+    (request, response) => void serveStatic(request, response, { public: previewOutputDirectory }),
+  );
+  preview.listen(previewPort, '127.0.0.1');
+  Object.assign(process.env, {
+    E2E_API_URL: apiUrl,
+    E2E_DATABASE_URL: databaseUrl,
+    E2E_PREVIEW_URL: `http://127.0.0.1:${previewPort}`,
+  });
+
+  async function tearDownEnvironment() {
+    preview.close();
+    server.kill('SIGKILL');
+    await dropDatabase(databaseUrl);
+    rmSync(fileDirectory, { recursive: true, force: true });
+  }
+
+  try {
+    if (process.argv.includes('--project=screenshots')) await seedDatabase({ apiUrl, databaseUrl });
+  } catch (error) {
+    await tearDownEnvironment();
+    throw error;
+  }
+  return tearDownEnvironment;
+}

@@ -1,0 +1,41 @@
+import path from 'node:path';
+
+import { rootDirectory } from '../../dev/scripts/backend';
+import { EMPTY_ORGANISATION, MAIN_ORGANISATION, staff, type StaffKey } from '../../dev/seed/people';
+import type { Login } from './fixtures';
+import type { Phone } from './phone';
+
+const SETTLE_DELAY_MS = 250;
+const DEFAULT_VIEWPORT = { width: 390, height: 844 };
+
+const variants = [
+  { name: 'en-light', language: 'en', theme: 'light', viewport: DEFAULT_VIEWPORT },
+  { name: 'de-dark', language: 'de', theme: 'dark', viewport: { width: 360, height: 640 } },
+  { name: 'de-light', language: 'de', theme: 'light', viewport: DEFAULT_VIEWPORT },
+  { name: 'en-dark', language: 'en', theme: 'dark', viewport: { width: 430, height: 932 } },
+] as const;
+
+/** SCREENSHOT_VARIANTS limits a run, as in `en-light,de-dark`. */
+const selectedVariants = variants.filter(
+  ({ name }) => process.env.SCREENSHOT_VARIANTS?.includes(name) ?? true,
+);
+
+export function getSeedLogin(key: StaffKey): Login {
+  return { organisationCode: MAIN_ORGANISATION.code, username: staff[key].username };
+}
+
+export function getEmptyLogin(key: StaffKey): Login {
+  return { organisationCode: EMPTY_ORGANISATION.code, username: staff[key].username };
+}
+
+/** Saves the current screen as screenshots/<variant>/<name>.png, and leaves the app in English. */
+export async function captureScreen({ page }: Phone, name: string): Promise<void> {
+  for (const { name: variantName, language, theme, viewport } of selectedVariants) {
+    await page.setViewportSize(viewport);
+    await page.evaluate((preferences) => window.setPreviewPreferences(preferences), { language, theme });
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+    await page.screenshot({ path: path.join(rootDirectory, 'screenshots', variantName, `${name}.png`) });
+  }
+  await page.setViewportSize(DEFAULT_VIEWPORT);
+  await page.evaluate(() => window.setPreviewPreferences({ language: 'en', theme: 'light' }));
+}
