@@ -15,7 +15,8 @@ const (
 )
 
 var (
-	typeLabels = map[api.DocumentationType]string{
+	// TypeLabels are the German names of the entry types.
+	TypeLabels = map[api.DocumentationType]string{
 		api.DocumentationTypeHomeVisit:     "Hausbesuch",
 		api.DocumentationTypeParentMeeting: "Elterngespräch",
 		api.DocumentationTypeAssignment:    "Einsatz",
@@ -50,7 +51,7 @@ func (r report) render(createdAt time.Time) ([]byte, error) {
 
 func (r report) writeHeader(document *pdf.Document) {
 	document.WriteText(pdf.StyleLabel, r.organisation.Name)
-	document.WriteText(pdf.StyleTitle, "Dokumentation: "+typeLabels[r.entry.Type])
+	document.WriteText(pdf.StyleTitle, "Dokumentation: "+TypeLabels[r.entry.Type])
 	if r.entry.Confidential {
 		document.WriteText(styleNotice, "Vertraulich nach § 65 SGB VIII")
 	}
