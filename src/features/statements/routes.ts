@@ -1,7 +1,10 @@
 import type { ScreenDefinitions } from '@/components/screen-definitions';
 
 export type StatementsRoutes = {
-  Statement: { month?: string; userId?: string } | undefined;
+  /** Defaults to the user's own statement. An alert names a stored statement by `id`. */
+  Statement: { month?: string; userId?: string; id?: string } | undefined;
+  StatementOverview: { month?: string } | undefined;
+  ServiceRecord: { clientId: string; month?: string };
 };
 
 export const statementsScreens: ScreenDefinitions<StatementsRoutes> = {};

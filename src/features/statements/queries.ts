@@ -1,0 +1,69 @@
+import type { MonthStatement } from '@/api/schema';
+import type { Queryable } from '@/database/database';
+import { countRecords, listRecords, type RecordFilter } from '@/database/read-records';
+import { useFormat } from '@/i18n/use-format';
+import { addMonths, getDayRange, getLastDayOfMonth, type Month } from '@/lib/dates';
+import { useCacheQuery } from '@/session/queries';
+import { useAccount } from '@/session/session-context';
+
+export function getStatementFilter(month: Month): RecordFilter {
+  return { startsFrom: month, startsBefore: addMonths(month, 1) };
+}
+
+export function getEntryFilter(userId: string, month: Month, timeZone: string): RecordFilter {
+  const { start, end } = getDayRange(`${month}-01`, getLastDayOfMonth(month), timeZone);
+  return { userId, startsFrom: start, startsBefore: end };
+}
+
+/** Null for a month without a stored statement, which is open. */
+async function getStatement(source: Queryable, userId: string, month: Month): Promise<MonthStatement | null> {
+  const [statement] = await listRecords(source, 'month_statement', { userId, ...getStatementFilter(month) });
+  return statement ?? null;
+}
+
+/** `data` is null for a month without a stored statement, which is open. */
+export function useStatement(userId: string, month: Month) {
+  return useCacheQuery({
+    key: ['statement', userId, month],
+    topics: ['month_statement'],
+    read: (database) => getStatement(database, userId, month),
+  });
+}
+
+export function useOwnStatement(month: Month) {
+  return useStatement(useAccount().user.id, month);
+}
+
+/** The months that the user has to submit, oldest first: reopened ones, and the previous one if it has entries. */
+export function useDueStatements() {
+  const { user, timeZone } = useAccount();
+  const previousMonth = addMonths(useFormat().today.slice(0, 7), -1);
+  return useCacheQuery({
+    key: ['dueStatements', previousMonth],
+    topics: ['month_statement', 'time_entry'],
+    async read(database) {
+      const stored = await listRecords(database, 'month_statement', { userId: user.id, status: 'open' });
+      const due: Pick<MonthStatement, 'month' | 'reopenReason'>[] = stored;
+      const isPreviousDue =
+        !(await getStatement(database, user.id, previousMonth)) &&
+        (await countRecords(database, 'time_entry', getEntryFilter(user.id, previousMonth, timeZone))) > 0;
+      return (isPreviousDue ? [...due, { month: previousMonth }] : due).sort((a, b) =>
+        a.month < b.month ? -1 : 1,
+      );
+    },
+  });
+}
+
+/** For a manager: the submitted statements of months that have ended, oldest first. */
+export function useStatementsToLock() {
+  const { isManager } = useAccount();
+  const currentMonth = useFormat().today.slice(0, 7);
+  return useCacheQuery({
+    key: ['statementsToLock', currentMonth, isManager],
+    topics: ['month_statement'],
+    read: async (database) =>
+      isManager
+        ? listRecords(database, 'month_statement', { status: 'submitted', startsBefore: currentMonth })
+        : [],
+  });
+}
