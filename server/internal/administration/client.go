@@ -10,6 +10,7 @@ import (
 
 	"fallbuch/server/internal/access"
 	"fallbuch/server/internal/api"
+	"fallbuch/server/internal/assignment"
 	"fallbuch/server/internal/audit"
 	"fallbuch/server/internal/client"
 	"fallbuch/server/internal/database"
@@ -91,6 +92,11 @@ func replaceAssignedUsers(ctx context.Context, tx *database.Tx, clientID uuid.UU
 	unassignedIDs, err := tx.UnassignOtherClientUsers(ctx, clientID, userIDs)
 	if err != nil {
 		return fmt.Errorf("unassign users from client %s: %w", clientID, err)
+	}
+	for _, userID := range unassignedIDs {
+		if err := assignment.PoolForUnassignedUser(ctx, tx, clientID, userID); err != nil {
+			return err
+		}
 	}
 	if assignedCount == 0 && len(unassignedIDs) == 0 {
 		return nil
