@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, type ButtonVariant } from '@/components/button';
+import { joinClasses } from '@/components/class-names';
+import { Text } from '@/components/text';
+
+import { useRunningTimer } from './queries';
+import { useStartTimer } from './use-timer-actions';
+
+interface StartTimerButtonProps {
+  clientId: string;
+  /** Defaults to the user's current assignment for this client. */
+  assignmentId?: string;
+  variant?: ButtonVariant;
+  /** For layout only, such as `flex-1`. */
+  className?: string;
+}
+
+/** Starts direct contact in one tap. While a timer runs it is disabled and says why. */
+export function StartTimerButton({
+  clientId,
+  assignmentId,
+  variant = 'secondary',
+  className,
+}: StartTimerButtonProps) {
+  const { t } = useTranslation();
+  const isTimerRunning = !!useRunningTimer().data;
+  const start = useStartTimer();
+  return (
+    <View className={joinClasses('gap-1', className)}>
+      <Button
+        label={t('time.timer.startTimer')}
+        icon="play"
+        variant={variant}
+        isDisabled={isTimerRunning}
+        onPress={() => start.run({ clientId, assignmentId })}
+      />
+      {isTimerRunning && (
+        <Text
+          aria-live="polite"
+          variant="small"
+          color={variant === 'accent' ? 'on-hero-muted' : 'foreground-muted'}
+          className="text-center"
+        >
+          {t('errors.timer_already_running')}
+        </Text>
+      )}
+    </View>
+  );
+}
