@@ -1,0 +1,116 @@
+import { useMemo } from 'react';
+
+import type { Absence } from '@/api/schema';
+import { listRecords, type RecordFilter } from '@/database/read-records';
+import { useNow } from '@/device/device-context';
+import { useFormat } from '@/i18n/use-format';
+import { addDays, getEpochMs, type Day } from '@/lib/dates';
+import { useCacheQuery, useRecords } from '@/session/queries';
+import { useAccount } from '@/session/session-context';
+import { useUsers } from '@/session/users';
+
+import type { WorkCalendar } from './balance';
+import { useHolidays } from './holidays';
+import { ACTIVE_STATUSES, getAbsenceRange, type AbsenceDates } from './rules';
+
+const DECISION_HISTORY_DAY_COUNT = 90;
+
+function getDaysFilter(firstDay: Day, lastDay: Day): RecordFilter {
+  return { endsAfter: addDays(firstDay, -1), startsBefore: addDays(lastDay, 1) };
+}
+
+export function useUserAbsences(userId: string) {
+  return useRecords('absence', { userId });
+}
+
+/** The requested and approved absences that touch these days: everybody's for a coordinator, otherwise one's own. */
+export function useAbsencesBetween(firstDay: Day, lastDay: Day) {
+  return useRecords('absence', { ...getDaysFilter(firstDay, lastDay), status: ACTIVE_STATUSES });
+}
+
+/** One approved absence for each active user who is away today. */
+export function useAbsentToday() {
+  const { today } = useFormat();
+  return useCacheQuery({
+    key: ['absentToday', today],
+    topics: ['absence', 'user'],
+    async read(database) {
+      const filter = { ...getDaysFilter(today, today), status: 'approved' };
+      const absences = await listRecords(database, 'absence', filter);
+      const absencesByUserId = new Map(absences.map((absence) => [absence.userId, absence]));
+      const users = await listRecords(database, 'user', { ids: [...absencesByUserId.keys()] });
+      for (const user of users) if (!user.active) absencesByUserId.delete(user.id);
+      return [...absencesByUserId.values()];
+    },
+  });
+}
+
+/** Returns whether the signed-in user decides the requests of `ownerId`: their own only as the sole approver. */
+export function useIsApproverOf(): (ownerId: string) => boolean {
+  const { user, isCoordinator } = useAccount();
+  const activeUsers = useUsers().data?.activeUsers;
+  const isSoleApprover = !!activeUsers?.every(({ id, role }) => role === 'caseworker' || id === user.id);
+  return (ownerId) => isCoordinator && (ownerId !== user.id || isSoleApprover);
+}
+
+/** The requests that wait for the signed-in user's decision, by start. Empty for a caseworker. */
+export function usePendingApprovals() {
+  const { user, isCoordinator } = useAccount();
+  const decidesOwnRequests = useIsApproverOf()(user.id);
+  return useCacheQuery({
+    key: ['pendingApprovals', isCoordinator, decidesOwnRequests],
+    topics: ['absence'],
+    async read(database) {
+      const requests = isCoordinator ? await listRecords(database, 'absence', { status: 'requested' }) : [];
+      return requests.filter(
+        ({ userId, isPending }) => !isPending && (userId !== user.id || decidesOwnRequests),
+      );
+    },
+  });
+}
+
+/** The decided requests that are upcoming or ended recently, latest decision first. */
+export function useDecidedAbsences(isEnabled: boolean) {
+  const endsAfter = addDays(useFormat().today, -DECISION_HISTORY_DAY_COUNT);
+  return useCacheQuery({
+    key: ['decidedAbsences', endsAfter],
+    topics: ['absence'],
+    isEnabled,
+    async read(database) {
+      const getDecisionTime = (absence: Absence) => (absence.decidedAt ? getEpochMs(absence.decidedAt) : 0);
+      const absences = await listRecords(database, 'absence', { endsAfter });
+      return absences
+        .filter(({ decidedAt }) => decidedAt)
+        .sort((a, b) => getDecisionTime(b) - getDecisionTime(a));
+    },
+  });
+}
+
+export function useEmployment(userId: string) {
+  return useUsers().data?.usersById.get(userId)?.employment;
+}
+
+/** Undefined until the user's employment has loaded. */
+export function useWorkCalendar(userId: string): WorkCalendar | undefined {
+  const workingWeekdays = useEmployment(userId)?.workingWeekdays;
+  const daysOff = useHolidays();
+  return useMemo(() => workingWeekdays && { workingWeekdays, daysOff }, [workingWeekdays, daysOff]);
+}
+
+/** The user's assignments in `dates` that have not ended: those still `scheduled`, or those that wait in the pool. */
+export function useAffectedAssignments(userId: string, dates: AbsenceDates, status: 'scheduled' | 'pooled') {
+  const now = useNow();
+  const { start, end } = getAbsenceRange(dates, useAccount().timeZone);
+  const { data = [] } = useRecords('assignment', {
+    status,
+    userId: status === 'scheduled' ? userId : undefined,
+    endsAfter: start,
+    startsBefore: end,
+  });
+  if (end <= now) return [];
+  return data.filter(
+    (assignment) =>
+      (status === 'scheduled' || assignment.releasedBy === userId) &&
+      getEpochMs(assignment.end) > now.getTime(),
+  );
+}
