@@ -6,6 +6,7 @@ import { createElement } from 'react';
 
 import { App } from '@/App';
 import { phoneServices } from '@/device/phone';
+import { syncInBackground } from '@/features/notifications/background-sync';
 import { createSessionManager } from '@/session/session-manager';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL?.replace(/\/$/, '') ?? '';
@@ -14,6 +15,9 @@ if (!apiUrl.startsWith(__DEV__ ? 'http' : 'https://')) {
 }
 
 const sessionManager = createSessionManager(phoneServices, apiUrl);
+
+// The phone can start the app without any screen to run this task.
+phoneServices.background.definePeriodicTask(() => syncInBackground(sessionManager));
 
 void SplashScreen.preventAutoHideAsync();
 registerRootComponent(() =>

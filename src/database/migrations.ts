@@ -16,6 +16,8 @@ const migrations = [
   CREATE INDEX records_by_thread ON server_records (entity, thread_id, start_at) WHERE thread_id IS NOT NULL;
   CREATE INDEX records_by_parent ON server_records (entity, parent_id, start_at) WHERE parent_id IS NOT NULL;
   CREATE INDEX records_by_status ON server_records (entity, status, start_at) WHERE status IS NOT NULL;
+  CREATE INDEX messages_by_sequence ON server_records (thread_id, json_extract(data, '$.sequence'), user_id)
+    WHERE entity = 'message';
 
   -- data and the indexed columns hold the record as it will be after the request. NULL data is a deletion.
   CREATE TABLE outbox (

@@ -1,5 +1,5 @@
 import type { BackgroundService } from '@/device/background-types';
 
 export function createTestBackground(): BackgroundService {
-  return {};
+  return { definePeriodicTask: jest.fn(), schedulePeriodicTask: jest.fn(async () => undefined) };
 }

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+
+import { listRecords } from '@/database/read-records';
+import type { NotificationTarget } from '@/device/notifications-types';
+import type { Session } from '@/session/session';
+import { useSession } from '@/session/session-context';
+import { saveChanges } from '@/sync/save';
+
+export async function markAlertsRead(session: Session, recordId: string): Promise<void> {
+  const alerts = await listRecords(session.database, 'alert', { parentId: recordId, status: 'unread' });
+  const readAt = session.device.getNow().toISOString();
+  await saveChanges(
+    session,
+    alerts.map((alert) => ({
+      entity: 'alert',
+      id: alert.id,
+      record: { ...alert, readAt },
+      request: { method: 'POST', path: `/alerts/${alert.id}/read` },
+    })),
+  );
+}
+
+const routeNamesByEntity = {
+  absence: 'Absence',
+  assignment: 'Assignment',
+  calendar_item: 'CalendarItem',
+  documentation: 'Documentation',
+  notice: 'Notice',
+  task: 'TaskEditor',
+  thread: 'Thread',
+  vehicle_booking: 'VehicleBooking',
+} as const;
+
+/** Returns a function that opens the record of an alert or a notification, and marks its alerts as read. */
+export function useOpenRecord(): (target: NotificationTarget) => void {
+  const session = useSession();
+  const { navigate } = useNavigation();
+  const { mutate: markRead } = useMutation({
+    mutationFn: (recordId: string) => markAlertsRead(session, recordId),
+  });
+
+  async function openStatement(id: string): Promise<void> {
+    const [statement] = await listRecords(session.database, 'month_statement', { ids: [id] });
+    navigate('Statement', { month: statement?.month, userId: statement?.userId });
+  }
+
+  return ({ entity, recordId }) => {
+    markRead(recordId);
+    if (entity === 'month_statement') void openStatement(recordId);
+    else if (entity === 'time_entry') navigate('TimeTracking');
+    else if (entity in routeNamesByEntity)
+      navigate(routeNamesByEntity[entity as keyof typeof routeNamesByEntity], { id: recordId });
+  };
+}
