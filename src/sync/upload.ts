@@ -1,6 +1,7 @@
 import { ApiError } from '@/api/errors';
 import type { HttpResponse } from '@/device/types';
 
+import { markOutboxChanged } from './outbox-write';
 import type { OutboxItem, OutboxRequest, SyncContext } from './types';
 
 type UploadRequest = Extract<OutboxRequest, { method: 'UPLOAD' }>;
@@ -35,6 +36,7 @@ export async function sendUpload(
       code: 'file_missing',
       detail: `queued file ${item.id} is not on the phone`,
     });
+  context.status.setState({ uploadProgress: { [item.id]: 0 } });
   try {
     return await context.send({
       method: 'POST',
@@ -47,6 +49,10 @@ export async function sendUpload(
       onProgress: (sentBytes, totalBytes) =>
         context.status.setState({ uploadProgress: { [item.id]: totalBytes ? sentBytes / totalBytes : 0 } }),
     });
+  } catch (error) {
+    // Screens read the attempt count to show the upload as failed.
+    await context.database.runTransaction(async (transaction) => markOutboxChanged(transaction, item.entity));
+    throw error;
   } finally {
     context.status.setState({ uploadProgress: {} });
   }
