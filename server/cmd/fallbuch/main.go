@@ -31,7 +31,7 @@ func newRootCommand() *cobra.Command {
 	root := &cobra.Command{Use: "fallbuch", Short: "The Fallbuch server", SilenceUsage: true, SilenceErrors: true}
 	root.AddCommand(newGenerateKeysCommand(), newMigrateCommand(), newServeCommand())
 	root.AddCommand(newCreateOrganisationCommand())
-	root.AddCommand(newVerifyAuditCommand())
+	root.AddCommand(newVerifyAuditCommand(), newExportClientCommand())
 	root.AddCommand(newImportCommands()...)
 	return root
 }
