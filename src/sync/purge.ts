@@ -10,7 +10,7 @@ const EXPIRED_CLIENT_IDS_KEY = 'expired_client_ids';
 
 /** Records that are read through their client. A user keeps their own time entries. Takes the user's id. */
 const INHERITS_CLIENT_ACCESS = `client_id IS NOT NULL AND (
-  entity IN ('client', 'contact', 'documentation', 'signature', 'file_asset', 'service_quota')
+  entity IN ('client', 'contact', 'documentation', 'signature', 'file_asset', 'service_quota', 'task')
   OR (entity = 'time_entry' AND user_id <> ?))`;
 
 /** Deletes the records of clients and threads that are not listed. It does nothing while the lists are unchanged. */
