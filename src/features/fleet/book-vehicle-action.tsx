@@ -17,13 +17,22 @@ import { addTravelTime, type Slot } from './slot';
 import { getVehicleName } from './vehicle-text';
 
 /** For an assignment or appointment: its bookings, or else "Book a vehicle" with travel time either side. */
-export function BookVehicleAction({ start, end, purpose, ...link }: Slot & BookingLink & { purpose: string }) {
+export function BookVehicleAction({
+  start,
+  end,
+  purpose,
+  ...link
+}: Slot & BookingLink & { purpose: string }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const format = useFormat();
   const now = useNow();
   const vehicleCount = useRecordCount('vehicle', { status: 'active' }).data;
-  const ownTrips = useTrips({ userId: useAccount().user.id, status: 'booked', endsAfter: getLookupStart(start, now) }).data;
+  const ownTrips = useTrips({
+    userId: useAccount().user.id,
+    status: 'booked',
+    endsAfter: getLookupStart(start, now),
+  }).data;
   if (!ownTrips) return null;
 
   const linkedTrips = ownTrips.filter(({ booking }) => isLinkedTo(booking, link));

@@ -31,7 +31,9 @@ export function BookingRow({ booking, title }: { booking: Cached<'vehicle_bookin
       }
       title={title}
       subtitle={format.formatDateTimeRange(booking.start, booking.end)}
-      trailing={isSelfEvident ? undefined : <Pill tone={tonesByState[state]} label={t(`fleet.state.${state}`)} />}
+      trailing={
+        isSelfEvident ? undefined : <Pill tone={tonesByState[state]} label={t(`fleet.state.${state}`)} />
+      }
       onPress={() => navigate('VehicleBooking', { id: booking.id })}
     />
   );

@@ -42,8 +42,7 @@ export function getBookingActions(
     canCancel,
     canChange: canCancel && (isTrip ? isOwner : account.isCoordinator),
     canReturn: canManage && isTrip && getEpochMs(booking.start) <= now.getTime(),
-    canRebook:
-      isOwner && isTrip && booking.status === 'cancelled' && getEpochMs(booking.end) > now.getTime(),
+    canRebook: isOwner && isTrip && booking.status === 'cancelled' && getEpochMs(booking.end) > now.getTime(),
   };
 }
 

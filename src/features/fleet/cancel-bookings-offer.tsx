@@ -36,12 +36,17 @@ function useCancellation() {
     describeOffer: (trips: BookingWithVehicle[]) => ({
       title: t('fleet.offer.title', { count: trips.length }),
       message: trips
-        .map(({ booking, vehicle }) => joinParts(vehicle.label, format.formatDateTimeRange(booking.start, booking.end)))
+        .map(({ booking, vehicle }) =>
+          joinParts(vehicle.label, format.formatDateTimeRange(booking.start, booking.end)),
+        )
         .join('\n'),
       confirmLabel: t('fleet.offer.cancel', { count: trips.length }),
     }),
     async cancelTrips(trips: BookingWithVehicle[]) {
-      await cancelBookings(session, trips.map(({ booking }) => booking));
+      await cancelBookings(
+        session,
+        trips.map(({ booking }) => booking),
+      );
       showToast({ message: t('fleet.booking.cancelled', { count: trips.length }) });
     },
   };
@@ -56,7 +61,14 @@ export function CancelBookingsOffer(scope: BookingScope) {
   const cancel = useAction(() => cancelTrips(trips));
   if (trips.length === 0) return null;
   const { confirmLabel, ...texts } = describeOffer(trips);
-  return <Banner {...texts} tone="violet" icon="car-outline" action={{ label: confirmLabel, onPress: cancel.run }} />;
+  return (
+    <Banner
+      {...texts}
+      tone="violet"
+      icon="car-outline"
+      action={{ label: confirmLabel, onPress: cancel.run }}
+    />
+  );
 }
 
 /** The same offer as a question, for an action that closes its screen. Without bookings it asks nothing. */
@@ -67,8 +79,14 @@ export function useOfferBookingCancellation(): (scope: BookingScope) => Promise<
   const { describeOffer, cancelTrips } = useCancellation();
   return async (scope) => {
     const now = device.getNow();
-    const trips = selectTrips(await listTrips(database, { status: 'booked', startsFrom: now }), scope, userId, now);
+    const trips = selectTrips(
+      await listTrips(database, { status: 'booked', startsFrom: now }),
+      scope,
+      userId,
+      now,
+    );
     if (trips.length === 0) return;
-    if (await confirm({ ...describeOffer(trips), cancelLabel: t('fleet.booking.keep') })) await cancelTrips(trips);
+    if (await confirm({ ...describeOffer(trips), cancelLabel: t('fleet.booking.keep') }))
+      await cancelTrips(trips);
   };
 }

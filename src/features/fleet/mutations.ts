@@ -11,17 +11,53 @@ import { saveChanges, saveChangesAndWait } from '@/sync/save';
 
 /** `vehicle.revision` is the revision at which the edit began. */
 export function saveVehicle(session: Session, vehicle: Vehicle, replacesRejected: boolean) {
-  const { id, label, plate, seats, active, location, equipment, nextInspectionOn, initialOdometerKm, revision } = vehicle;
-  const body: VehicleInput = { label, plate, seats, active, location, equipment, nextInspectionOn, initialOdometerKm, revision };
+  const {
+    id,
+    label,
+    plate,
+    seats,
+    active,
+    location,
+    equipment,
+    nextInspectionOn,
+    initialOdometerKm,
+    revision,
+  } = vehicle;
+  const body: VehicleInput = {
+    label,
+    plate,
+    seats,
+    active,
+    location,
+    equipment,
+    nextInspectionOn,
+    initialOdometerKm,
+    revision,
+  };
   return saveChangesAndWait(session, [
-    { entity: 'vehicle', id, record: vehicle, request: { method: 'PUT', path: `/vehicles/${id}`, body }, replacesRejected },
+    {
+      entity: 'vehicle',
+      id,
+      record: vehicle,
+      request: { method: 'PUT', path: `/vehicles/${id}`, body },
+      replacesRejected,
+    },
   ]);
 }
 
 /** `booking.revision` is the revision at which the edit began. */
 export function saveBooking(session: Session, booking: VehicleBooking, replacesRejected = false) {
   const { id, vehicleId, kind, start, end, purpose = '', assignmentId, calendarItemId, revision } = booking;
-  const body: VehicleBookingInput = { vehicleId, kind, start, end, purpose, assignmentId, calendarItemId, revision };
+  const body: VehicleBookingInput = {
+    vehicleId,
+    kind,
+    start,
+    end,
+    purpose,
+    assignmentId,
+    calendarItemId,
+    revision,
+  };
   return saveChangesAndWait(session, [
     {
       entity: 'vehicle_booking',

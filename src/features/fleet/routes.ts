@@ -3,7 +3,10 @@ import type { ScreenDefinitions } from '@/components/screen-definitions';
 
 /** With `id` it opens that booking. The other parameters prefill a new one. */
 export type BookingEditorParams = Partial<
-  Pick<VehicleBooking, 'id' | 'kind' | 'vehicleId' | 'start' | 'end' | 'purpose' | 'assignmentId' | 'calendarItemId'>
+  Pick<
+    VehicleBooking,
+    'id' | 'kind' | 'vehicleId' | 'start' | 'end' | 'purpose' | 'assignmentId' | 'calendarItemId'
+  >
 > & { hasTravelTime?: boolean };
 
 export type FleetRoutes = {

@@ -1,4 +1,13 @@
-import { addDays, addMinutes, getClockTime, getDay, getEpochMs, getInstant, MINUTE_MS, type Day } from '@/lib/dates';
+import {
+  addDays,
+  addMinutes,
+  getClockTime,
+  getDay,
+  getEpochMs,
+  getInstant,
+  MINUTE_MS,
+  type Day,
+} from '@/lib/dates';
 
 /** A half-open range of RFC 3339 timestamps. */
 export interface Slot {

@@ -6,7 +6,15 @@ import { DateField, TimeField } from '@/components/date-time-field';
 import { Field } from '@/components/field';
 import { useDevice } from '@/device/device-context';
 import { useFormat } from '@/i18n/use-format';
-import { addDays, getClockTime, getDay, getInstant, getWeekStart, type ClockTime, type Day } from '@/lib/dates';
+import {
+  addDays,
+  getClockTime,
+  getDay,
+  getInstant,
+  getWeekStart,
+  type ClockTime,
+  type Day,
+} from '@/lib/dates';
 import { useAccount } from '@/session/session-context';
 
 import { getDefaultDueTime } from './rules';

@@ -8,7 +8,13 @@ export function saveTask(session: Session, task: Task, replacesRejected: boolean
   const userId = task.forCoordinators ? undefined : task.userId;
   const body: TaskInput = { title, note, dueAt, clientId, userId, revision };
   return saveChanges(session, [
-    { entity: 'task', id, record: task, request: { method: 'PUT', path: `/tasks/${id}`, body }, replacesRejected },
+    {
+      entity: 'task',
+      id,
+      record: task,
+      request: { method: 'PUT', path: `/tasks/${id}`, body },
+      replacesRejected,
+    },
   ]);
 }
 
@@ -26,6 +32,12 @@ export function setTaskDone(session: Session, task: Task, done: boolean): Promis
 
 export function deleteTask(session: Session, id: string, replacesRejected: boolean): Promise<void> {
   return saveChanges(session, [
-    { entity: 'task', id, record: null, request: { method: 'DELETE', path: `/tasks/${id}` }, replacesRejected },
+    {
+      entity: 'task',
+      id,
+      record: null,
+      request: { method: 'DELETE', path: `/tasks/${id}` },
+      replacesRejected,
+    },
   ]);
 }

@@ -60,6 +60,7 @@ export function useClientTasks(clientId: string) {
   return useCacheQuery({
     key: ['clientTasks', clientId],
     topics: ['task'],
-    read: async (database) => sortByDueDate(await listRecords(database, 'task', { clientId, status: 'open' })),
+    read: async (database) =>
+      sortByDueDate(await listRecords(database, 'task', { clientId, status: 'open' })),
   });
 }

@@ -23,7 +23,15 @@ export function TaskEditorScreen({ route }: RouteProps<'TaskEditor'>) {
   const query = useEditedRecord('task', id);
 
   if (!id) {
-    const task = { id: newId, userId: user.id, clientId, title: '', done: false, forCoordinators: false, revision: 0 };
+    const task = {
+      id: newId,
+      userId: user.id,
+      clientId,
+      title: '',
+      done: false,
+      forCoordinators: false,
+      revision: 0,
+    };
     return <TaskForm task={task} isNew />;
   }
   const task = query.data?.record;

@@ -45,8 +45,6 @@ export function TaskForm({ task, isNew, isRejected = false }: TaskFormProps) {
     await saveTask(session, changedTask, isRejected);
     closeEditor();
     showToast({ message: t('tasks.saved') });
-    if (changedTask.dueAt && (await session.device.notifications.getPermission()) === 'undetermined')
-      await session.device.notifications.requestPermission();
   });
   const remove = useAction(async () => {
     const question = { title: t('tasks.deleteTitle'), confirmLabel: t('common.delete'), isDestructive: true };
@@ -119,11 +117,21 @@ export function TaskForm({ task, isNew, isRejected = false }: TaskFormProps) {
           control={control}
           name="assigneeId"
           render={({ field, fieldState }) => (
-            <AssigneeField value={field.value ?? undefined} error={fieldState.error?.message} onChange={field.onChange} />
+            <AssigneeField
+              value={field.value ?? undefined}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+            />
           )}
         />
       )}
-      <FormTextField control={control} name="note" label={t('tasks.note')} placeholder={t('common.optional')} multiline />
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('tasks.note')}
+        placeholder={t('common.optional')}
+        multiline
+      />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Task } from '@/api/schema';
 import { useDevice } from '@/device/device-context';
+import { requestNotificationPermissionOnce } from '@/features/notifications/permission';
 import { useFormat } from '@/i18n/use-format';
 
 import { useOpenTasks } from './queries';
@@ -19,7 +20,10 @@ export function TaskReminders() {
   // The scope runs one update at a time, so that an older list never schedules after a newer one.
   const { mutate: updateReminders } = useMutation({
     scope: { id: 'taskReminders' },
-    mutationFn: (tasks: Task[]) => scheduleTaskReminders(device.notifications, tasks, device.getNow(), title),
+    async mutationFn(tasks: Task[]) {
+      if (tasks.some((task) => task.dueAt)) await requestNotificationPermissionOnce(device);
+      await scheduleTaskReminders(device.notifications, tasks, device.getNow(), title);
+    },
   });
   useEffect(() => {
     if (openTasks) updateReminders(openTasks);

@@ -88,7 +88,10 @@ function DueLabel({ task, isGrouped }: { task: Task; isGrouped: boolean }) {
   const group = task.done ? undefined : getDueGroup(task, format.today, timeZone);
   if (group === 'overdue')
     return (
-      <Pill tone="danger" label={isGrouped ? format.formatRelativeDay(day, 'short') : t('tasks.due.overdue')} />
+      <Pill
+        tone="danger"
+        label={isGrouped ? format.formatRelativeDay(day, 'short') : t('tasks.due.overdue')}
+      />
     );
   if (group === 'today')
     return <Pill tone="warning" label={isGrouped ? format.formatTime(instant) : t('tasks.due.today')} />;

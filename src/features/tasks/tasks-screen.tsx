@@ -19,7 +19,11 @@ import { TaskRow } from './task-row';
 type Segment = 'open' | 'assigned' | 'done';
 
 const DONE_PAGE_SIZE = 50;
-const emptyIcons = { open: 'checkmark-done-outline', assigned: 'people-outline', done: 'checkbox-outline' } as const;
+const emptyIcons = {
+  open: 'checkmark-done-outline',
+  assigned: 'people-outline',
+  done: 'checkbox-outline',
+} as const;
 
 export function TasksScreen() {
   const { t } = useTranslation();
@@ -54,7 +58,7 @@ export function TasksScreen() {
     <Screen
       title={t('navigation.tasks')}
       layout="fill"
-      toolbar={<SegmentedControl options={options} value={segment} onChange={setSegment} />}
+      toolbar={<SegmentedControl<Segment> options={options} value={segment} onChange={setSegment} />}
       footer={
         <Button icon="add" label={t('tasks.new')} onPress={() => navigate('TaskEditor')} className="flex-1" />
       }
