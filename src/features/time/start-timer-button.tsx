@@ -4,9 +4,12 @@ import { View } from 'react-native';
 import { Button, type ButtonVariant } from '@/components/button';
 import { joinClasses } from '@/components/class-names';
 import { Text } from '@/components/text';
+import { useAction } from '@/components/use-action';
+import { findCurrentAssignment } from '@/features/calendar/current-assignment';
+import { useSession } from '@/session/session-context';
 
+import { startTimer } from './mutations';
 import { useRunningTimer } from './queries';
-import { useStartTimer } from './use-timer-actions';
 
 interface StartTimerButtonProps {
   clientId: string;
@@ -26,7 +29,13 @@ export function StartTimerButton({
 }: StartTimerButtonProps) {
   const { t } = useTranslation();
   const isTimerRunning = !!useRunningTimer().data;
-  const start = useStartTimer();
+  const session = useSession();
+  const start = useAction(async () => {
+    const search = { userId: session.userId, clientId, instant: session.device.getNow() };
+    const currentId = assignmentId ?? (await findCurrentAssignment(session.database, search))?.id;
+    await startTimer(session, { clientId, assignmentId: currentId });
+    session.device.playHaptic('impact');
+  });
   return (
     <View className={joinClasses('gap-1', className)}>
       <Button
@@ -34,7 +43,7 @@ export function StartTimerButton({
         icon="play"
         variant={variant}
         isDisabled={isTimerRunning}
-        onPress={() => start.run({ clientId, assignmentId })}
+        onPress={start.run}
       />
       {isTimerRunning && (
         <Text

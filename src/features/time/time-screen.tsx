@@ -1,14 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button, IconButton } from '@/components/button';
+import { CardList } from '@/components/card-list';
+import { EmptyState } from '@/components/empty-state';
+import { QueryFallback } from '@/components/query-state';
 import { Screen } from '@/components/screen';
-import { ConflictBanner } from '@/features/sync/conflict-banner';
-import { SyncPill } from '@/features/sync/sync-pill';
+import { ClockWarning } from '@/features/sync/conflict-banner';
+import { useFormat } from '@/i18n/use-format';
+import { getInstant, getWeekStart, type Day } from '@/lib/dates';
+import { useAccount } from '@/session/session-context';
+
+import { DayHeader } from './day-header';
+import { useRunningTimer, useWeekSummary } from './queries';
+import { StartTimerSheet } from './start-timer-sheet';
+import { TimeEntryRow } from './time-entry-row';
+import { TimerCard } from './timer-card';
+import { WeekCard } from './week-card';
+
+const EARLIER_WEEK_START_TIME = '09:00';
 
 export function TimeScreen() {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { timeZone } = useAccount();
+  const { today } = useFormat();
+  const timer = useRunningTimer().data;
+  const [isStarting, setIsStarting] = useState(false);
+  // Undefined follows today, also into the next week.
+  const [otherWeekStart, setOtherWeekStart] = useState<Day>();
+  const query = useWeekSummary(otherWeekStart ?? today);
+  const week = query.data;
+
+  const sections = useMemo(
+    () =>
+      [...(week?.days ?? [])].reverse().map((summary) => ({
+        key: summary.day,
+        header: <DayHeader summary={summary} />,
+        items: [...summary.entries].reverse(),
+      })),
+    [week],
+  );
+
+  function selectDay(day: Day) {
+    setOtherWeekStart(getWeekStart(day) === getWeekStart(today) ? undefined : getWeekStart(day));
+  }
+
+  function addEntry() {
+    const start =
+      otherWeekStart && getInstant(otherWeekStart, EARLIER_WEEK_START_TIME, timeZone).toISOString();
+    navigate('TimeEntryEditor', { start });
+  }
+
+  const actions = (
+    <>
+      {otherWeekStart && (
+        <IconButton icon="today-outline" label={t('time.week.current')} onPress={() => selectDay(today)} />
+      )}
+      <IconButton
+        icon="receipt-outline"
+        label={t('navigation.statements')}
+        onPress={() => navigate('Statement')}
+      />
+      <IconButton icon="add" label={t('time.form.titles.add')} onPress={addEntry} />
+    </>
+  );
+  const header = (
+    <>
+      <ClockWarning />
+      {timer && <TimerCard timer={timer} />}
+      {timer === null && (
+        <Button label={t('time.timer.start')} icon="play" onPress={() => setIsStarting(true)} />
+      )}
+      {week && <WeekCard week={week} onSelectDay={selectDay} />}
+    </>
+  );
   return (
-    <Screen title={t('navigation.time')} actions={<SyncPill />}>
-      <ConflictBanner />
+    <Screen title={t('navigation.time')} actions={actions} layout="fill">
+      <CardList
+        sections={sections}
+        renderItem={(entry) => <TimeEntryRow entry={entry} />}
+        header={header}
+        empty={
+          <QueryFallback query={query}>
+            <EmptyState
+              isCompact
+              icon="timer-outline"
+              title={t('time.week.emptyTitle')}
+              message={t('time.week.emptyMessage')}
+            />
+          </QueryFallback>
+        }
+      />
+      {isStarting && <StartTimerSheet onClose={() => setIsStarting(false)} />}
     </Screen>
   );
 }

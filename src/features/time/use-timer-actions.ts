@@ -5,27 +5,29 @@ import type { TimeEntry } from '@/api/schema';
 import { useToast } from '@/components/toast';
 import { useAction } from '@/components/use-action';
 import { formatDuration } from '@/i18n/format';
-import { useSession } from '@/session/session-context';
+import { useAccount, useSession } from '@/session/session-context';
 
-import { finishTimer, startTimer, toggleTimerPause, type TimerTarget } from './mutations';
+import { finishTimer, toggleTimerPause, type TimerTarget } from './mutations';
 import { isUndocumented } from './rules/documentation-link';
 import { getWorkedMinutes } from './rules/duration';
 
-export function useStartTimer() {
-  const session = useSession();
-  return useAction(async (target: TimerTarget) => {
-    await startTimer(session, target);
-    session.device.playHaptic('impact');
-  });
+/** Returns a function that shows the Time screen, which is a tab for caseworkers only. */
+export function useOpenTimeScreen(): () => void {
+  const { navigate } = useNavigation();
+  const { isCoordinator } = useAccount();
+  return () => (isCoordinator ? navigate('TimeTracking') : navigate('Tabs', { screen: 'Time' }));
 }
 
-/** Returns a function that opens the entry's documentation, or starts it prefilled. */
+/** The entry's documentation, or a new one that is prefilled from the entry. */
+export function getDocumentationRoute({ id, docId, clientId, assignmentId }: TimeEntry) {
+  return docId
+    ? ({ name: 'Documentation', params: { id: docId } } as const)
+    : ({ name: 'DocumentationEditor', params: { clientId, assignmentId, timeEntryId: id } } as const);
+}
+
 export function useOpenDocumentation(): (entry: TimeEntry) => void {
   const { navigate } = useNavigation();
-  return ({ id, docId, clientId, assignmentId }) =>
-    docId
-      ? navigate('Documentation', { id: docId })
-      : navigate('DocumentationEditor', { clientId, assignmentId, timeEntryId: id });
+  return (entry) => navigate(getDocumentationRoute(entry));
 }
 
 /** `stop.run(target)` switches to `target`. An end that needs the user's check opens the editor instead. */
