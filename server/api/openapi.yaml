@@ -2333,8 +2333,9 @@ components:
     ServiceRecordSummaryList:
       type: object
       description: Always complete, so `nextCursor` is null.
-      required: [items, nextCursor]
+      required: [items, nextCursor, estimatedArchiveBytes]
       properties:
+        estimatedArchiveBytes: {type: integer, description: 'For a progress bar, since the archive is streamed without a length.'}
         items: {type: array, items: {$ref: '#/components/schemas/ServiceRecordSummary'}}
         nextCursor: {$ref: '#/components/schemas/NextCursor'}
     StaffStatus: {type: string, enum: [working, on_assignment, absent, 'off']}
@@ -2415,6 +2416,11 @@ components:
       required: [month]
       properties:
         month: {$ref: '#/components/schemas/Month'}
+        userIds:
+          type: array
+          description: Limits the lock to the statements that the manager has seen.
+          maxItems: 5000
+          items: {$ref: '#/components/schemas/Id'}
     Change:
       type: object
       required: [entity, id, record]

@@ -139,7 +139,8 @@ components:
     ServiceRecordSummaryList:
       type: object
       description: Always complete, so `nextCursor` is null.
-      required: [items, nextCursor]
+      required: [items, nextCursor, estimatedArchiveBytes]
       properties:
+        estimatedArchiveBytes: { type: integer, description: 'For a progress bar, since the archive is streamed without a length.' }
         items: { type: array, items: { $ref: '#/components/schemas/ServiceRecordSummary' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }

@@ -177,3 +177,8 @@ components:
       required: [month]
       properties:
         month: { $ref: '#/components/schemas/Month' }
+        userIds:
+          type: array
+          description: Limits the lock to the statements that the manager has seen.
+          maxItems: 5000
+          items: { $ref: '#/components/schemas/Id' }

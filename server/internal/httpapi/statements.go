@@ -34,7 +34,7 @@ func (s *Server) LockStatement(ctx context.Context, request api.LockStatementReq
 }
 
 func (s *Server) LockSubmittedStatements(ctx context.Context, request api.LockSubmittedStatementsRequestObject) (api.LockSubmittedStatementsResponseObject, error) {
-	list, err := statement.LockAllSubmitted(ctx, s.Store, getActor(ctx), yearmonth.MustParse(request.Body.Month))
+	list, err := statement.LockAllSubmitted(ctx, s.Store, getActor(ctx), yearmonth.MustParse(request.Body.Month), request.Body.UserIds)
 	return api.LockSubmittedStatements200JSONResponse(list), err
 }
 

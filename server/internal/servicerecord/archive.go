@@ -62,3 +62,19 @@ func reserveFileName(countsByName map[string]int, record api.ServiceRecord) stri
 	}
 	return name + ".pdf"
 }
+
+// estimateArchiveBytes adds up what dominates a PDF: the embedded fonts, and each signature at about the size of its path.
+func estimateArchiveBytes(records []api.ServiceRecord) int {
+	const fontBytes = 20_000
+	byteCount := fontBytes * len(records)
+	for _, record := range records {
+		for _, section := range record.Sections {
+			for _, entry := range section.Entries {
+				for _, signature := range entry.Signatures {
+					byteCount += len(signature.SvgPath)
+				}
+			}
+		}
+	}
+	return byteCount
+}

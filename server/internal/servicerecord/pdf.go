@@ -70,7 +70,7 @@ func writeLetterhead(document *pdf.Document, record api.ServiceRecord, month yea
 	document.AddSpace(18)
 	document.WriteText(pdf.StyleTitle, "Leistungsnachweis "+month.FormatGerman())
 	if record.Provisional {
-		document.WriteText(styleWarning, "Vorläufig: Noch nicht alle zugehörigen Monatsabrechnungen sind abgeschlossen.")
+		document.WriteText(styleWarning, "Vorläufig: Die zugrunde liegenden Zeiten sind noch nicht abgeschlossen.")
 	}
 	document.AddSpace(8)
 	document.WriteRule()

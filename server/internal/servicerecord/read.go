@@ -26,7 +26,7 @@ func Get(ctx context.Context, store *database.Store, actor access.Actor, clientI
 // ListSummaries returns the totals of every record that ExportArchive would contain.
 func ListSummaries(ctx context.Context, store *database.Store, actor access.Actor, month yearmonth.Month) (api.ServiceRecordSummaryList, error) {
 	records, err := loadMonthRecords(ctx, store, actor, month)
-	return api.ServiceRecordSummaryList{Items: api.MapSlice(records, summariseRecord)}, err
+	return api.ServiceRecordSummaryList{Items: api.MapSlice(records, summariseRecord), EstimatedArchiveBytes: estimateArchiveBytes(records)}, err
 }
 
 func loadRecord(ctx context.Context, store *database.Store, actor access.Actor, clientID uuid.UUID, month yearmonth.Month) (api.ServiceRecord, error) {

@@ -26,7 +26,7 @@ const (
 var checkpointMailsByLanguage = map[string]mail.Message{
 	"de": {
 		Subject: "Fallbuch: Prüfpunkt zum Monatsabschluss %s",
-		Body: "Für %[1]s wurden Monatsabrechnungen abgeschlossen.\n\nPrüfpunkt: %[3]s\n\n" +
+		Body: "Der Monat %[1]s wurde für eine oder mehrere Personen abgeschlossen.\n\nPrüfpunkt: %[3]s\n\n" +
 			"Bitte bewahren Sie diese E-Mail auf. Mit dem Prüfpunkt lässt sich später nachweisen, dass bis hierher " +
 			"nichts geändert oder entfernt wurde:\n\nfallbuch verify-audit --organisation %[2]s --checkpoint %[3]s\n",
 	},

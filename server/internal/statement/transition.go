@@ -3,6 +3,7 @@ package statement
 import (
 	"context"
 	"fmt"
+	"slices"
 	"strings"
 
 	"github.com/google/uuid"
@@ -76,8 +77,10 @@ func Lock(ctx context.Context, store *database.Store, actor access.Actor, userID
 	})
 }
 
-// LockAllSubmitted is Lock for every submitted statement of month, with one mail per manager.
-func LockAllSubmitted(ctx context.Context, store *database.Store, actor access.Actor, month yearmonth.Month) (api.MonthStatementList, error) {
+// LockAllSubmitted is Lock for every submitted statement of month, with one mail per manager. A nil userIDs means all staff.
+func LockAllSubmitted(
+	ctx context.Context, store *database.Store, actor access.Actor, month yearmonth.Month, userIDs *[]uuid.UUID,
+) (api.MonthStatementList, error) {
 	if err := actor.RequireManager(); err != nil {
 		return api.MonthStatementList{}, err
 	}
@@ -88,7 +91,7 @@ func LockAllSubmitted(ctx context.Context, store *database.Store, actor access.A
 		}
 		var submitted []api.MonthStatement
 		for _, record := range api.MapSlice(rows, convertRow) {
-			if record.Status == api.StatementStatusSubmitted {
+			if record.Status == api.StatementStatusSubmitted && (userIDs == nil || slices.Contains(*userIDs, record.UserID)) {
 				submitted = append(submitted, record)
 			}
 		}

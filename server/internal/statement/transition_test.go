@@ -179,6 +179,16 @@ func TestLockAllSubmitted_LeavesOpenStatements(t *testing.T) {
 	assert.Equal(t, map[uuid.UUID]api.StatementStatus{b.Worker.ID: "open", colleague.ID: "locked", b.Manager.ID: "locked"}, statusByUser)
 }
 
+func TestLockAllSubmitted_SkipsStatementThatTheManagerHasNotSeen(t *testing.T) {
+	t.Parallel()
+	b := apitest.NewBilling(t)
+	b.SubmitMonth(march)
+
+	b.Manager.Post("/statements/lock", api.LockStatementsInput{Month: march, UserIds: &[]uuid.UUID{b.Manager.ID}}).RequireSuccess()
+
+	assert.Equal(t, api.StatementStatusSubmitted, b.GetStatement(march).Status)
+}
+
 func TestOverview_ListsFormerStaffOnlyWithHours(t *testing.T) {
 	t.Parallel()
 	b := apitest.NewBilling(t)

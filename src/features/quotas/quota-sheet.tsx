@@ -67,6 +67,10 @@ function QuotaTerms({ quota }: { quota: ServiceQuota }) {
       />
       <DetailRow label={t('quotas.payer')} value={joinParts(quota.payerName, quota.payerReference)} />
       <DetailRow label={t('quotas.legalBasis')} value={quota.legalBasis} />
+      <DetailRow
+        label={t('quotas.billableActivities')}
+        value={quota.billableActivities.map((activity) => t(`time.activities.${activity}`)).join(', ')}
+      />
       {quota.roundingMinutes > 1 && (
         <DetailRow
           label={t('quotas.rounding')}

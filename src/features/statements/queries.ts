@@ -1,12 +1,13 @@
-import type { MonthStatement } from '@/api/schema';
+import type { MonthStatement, TimeEntry } from '@/api/schema';
 import type { Queryable } from '@/database/database';
 import { countRecords, listRecords, type RecordFilter } from '@/database/read-records';
 import { useFormat } from '@/i18n/use-format';
-import { addMonths, getDayRange, getLastDayOfMonth, type Month } from '@/lib/dates';
-import { useCacheQuery } from '@/session/queries';
+import { addMonths, getDayRange, getLastDayOfMonth, getMonth, type Month } from '@/lib/dates';
+import { useCacheQuery, useRecords } from '@/session/queries';
 import { useAccount } from '@/session/session-context';
+import { listUnsentRecords } from '@/sync/outbox-items';
 
-export function getStatementFilter(month: Month): RecordFilter {
+function getStatementFilter(month: Month): RecordFilter {
   return { startsFrom: month, startsBefore: addMonths(month, 1) };
 }
 
@@ -66,4 +67,31 @@ export function useStatementsToLock() {
         ? listRecords(database, 'month_statement', { status: 'submitted', startsBefore: currentMonth })
         : [],
   });
+}
+
+/** For a manager: the submitted and locked statements, and the open ones that are stored. */
+export function useStoredStatements(month: Month) {
+  return useRecords('month_statement', getStatementFilter(month));
+}
+
+/** Pending and rejected entries, deletions included. */
+export async function listUnsentEntries(
+  source: Queryable,
+  month: Month,
+  timeZone: string,
+): Promise<TimeEntry[]> {
+  return (await listUnsentRecords(source)).flatMap(({ entity, record }) =>
+    entity === 'time_entry' && record && getMonth(record.start, timeZone) === month ? [record] : [],
+  );
+}
+
+/** Empty for a colleague's statement, whose entries this phone never sends. */
+export function useUnsentEntries(userId: string, month: Month): TimeEntry[] {
+  const { user, timeZone } = useAccount();
+  const { data } = useCacheQuery({
+    key: ['unsentEntries', month],
+    topics: ['outbox'],
+    read: (database) => listUnsentEntries(database, month, timeZone),
+  });
+  return (userId === user.id && data) || [];
 }

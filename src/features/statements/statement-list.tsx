@@ -1,0 +1,77 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TimeEntry } from '@/api/schema';
+import { CardList, type CardListSection } from '@/components/card-list';
+import { SectionHeader } from '@/components/section-header';
+import { SegmentedControl } from '@/components/segmented-control';
+import { Text } from '@/components/text';
+import { sumWorkedMinutes } from '@/features/time/rules/duration';
+import { TimeEntryRow } from '@/features/time/time-entry-row';
+import { formatDuration } from '@/i18n/format';
+import { useFormat } from '@/i18n/use-format';
+import type { Month } from '@/lib/dates';
+import { useAccount } from '@/session/session-context';
+
+import { ClientTotalRow } from './client-total-row';
+import { groupEntriesByDay, listClientTotals, type ClientTotal } from './totals';
+
+const tabs = ['clients', 'entries'] as const;
+
+interface StatementListProps {
+  month: Month;
+  entries: TimeEntry[] | undefined;
+  header: ReactNode;
+  empty: ReactElement;
+}
+
+/** A month's hours per client, or its entries by day. */
+export function StatementList({ month, entries, header, empty }: StatementListProps) {
+  const { t } = useTranslation();
+  const { timeZone } = useAccount();
+  const { formatDay } = useFormat();
+  const [tab, setTab] = useState<(typeof tabs)[number]>('clients');
+  const clientTotals = useMemo(() => listClientTotals(entries ?? []), [entries]);
+
+  const sections = useMemo((): CardListSection<ClientTotal | TimeEntry>[] => {
+    if (tab === 'clients') return [{ key: 'clients', items: clientTotals }];
+    return groupEntriesByDay(entries ?? [], timeZone).map(([day, items]) => {
+      const total = (
+        <Text variant="caption" weight="bold" color="primary" isTabular>
+          {t('time.hours', { duration: formatDuration(sumWorkedMinutes(items)) })}
+        </Text>
+      );
+      return {
+        key: day,
+        items,
+        header: <SectionHeader variant="overline" title={formatDay(day, 'weekdayLong')} trailing={total} />,
+      };
+    });
+  }, [tab, clientTotals, entries, timeZone, formatDay, t]);
+
+  return (
+    <CardList
+      sections={sections}
+      renderItem={(item) =>
+        'start' in item ? (
+          <TimeEntryRow entry={item} />
+        ) : (
+          <ClientTotalRow total={item} maxMinutes={clientTotals[0]?.totalMinutes ?? 0} month={month} />
+        )
+      }
+      header={
+        <>
+          {header}
+          {!!entries?.length && (
+            <SegmentedControl
+              options={tabs.map((value) => ({ value, label: t(`statements.tabs.${value}`) }))}
+              value={tab}
+              onChange={setTab}
+            />
+          )}
+        </>
+      }
+      empty={empty}
+    />
+  );
+}
