@@ -17,13 +17,14 @@ import { ServiceRecordList } from './service-record-list';
 import { StaffStatementList } from './staff-statement-list';
 
 const tabs = ['staff', 'records'] as const;
+type Tab = (typeof tabs)[number];
 
 /** A manager's month end. It opens on the previous month. */
 export function OverviewScreen({ route }: RouteProps<'StatementOverview'>) {
   const { t } = useTranslation();
   const { today, formatMonth } = useFormat();
   const [month, setMonth] = useState(route.params?.month ?? addMonths(today.slice(0, 7), -1));
-  const [tab, setTab] = useState<(typeof tabs)[number]>('staff');
+  const [tab, setTab] = useState<Tab>('staff');
   const [isExporting, setIsExporting] = useState(false);
   const storedStatements = useStoredStatements(month).data ?? [];
   const submittedUserIds = storedStatements
@@ -31,7 +32,7 @@ export function OverviewScreen({ route }: RouteProps<'StatementOverview'>) {
     .map(({ userId }) => userId);
 
   const tabControl = (
-    <SegmentedControl
+    <SegmentedControl<Tab>
       options={tabs.map((value) => ({ value, label: t(`statements.tabs.${value}`) }))}
       value={tab}
       onChange={setTab}

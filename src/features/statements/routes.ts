@@ -7,8 +7,8 @@ import { ServiceRecordScreen } from './service-record-screen';
 import { StatementScreen } from './statement-screen';
 
 export type StatementsRoutes = {
-  /** Defaults to the user's own statement. An alert names a stored statement by `id`. */
-  Statement: { month?: string; userId?: string; id?: string } | undefined;
+  /** Defaults to the user's own statement. */
+  Statement: { month?: string; userId?: string } | undefined;
   StatementCheck: { userId: string; month: string };
   StatementOverview: { month?: string } | undefined;
   ReopenStatement: { userId: string; month: string };

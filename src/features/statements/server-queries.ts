@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { downloadBytes, getData } from '@/api/client';
+import type { ServiceRecord } from '@/api/schema';
 import type { Month } from '@/lib/dates';
 import type { Session } from '@/session/session';
 import { useSession } from '@/session/session-context';
@@ -56,7 +57,8 @@ export function useServiceRecord(clientId: string, month: Month) {
         ),
         downloadBytes(send, `/clients/${clientId}/service-records/${month}`, { mimeType: 'application/pdf' }),
       ]);
-      return { record, pdfBytes };
+      // The operation's type also includes the formats that other Accept headers select.
+      return { record: record as ServiceRecord, pdfBytes };
     },
   });
 }

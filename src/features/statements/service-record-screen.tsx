@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ServiceRecord } from '@/api/schema';
-import { Button } from '@/components/button';
+import { IconButton } from '@/components/button';
 import { Card } from '@/components/card';
 import { Pill } from '@/components/pill';
 import { QueryFallback } from '@/components/query-state';
@@ -40,14 +40,13 @@ export function ServiceRecordScreen({ route: { params } }: RouteProps<'ServiceRe
           {data && <RecordSummary record={data.record} />}
         </>
       }
-      footer={
+      actions={
         isManager && (
-          <Button
-            label={t('common.share')}
+          <IconButton
             icon="share-outline"
+            label={t('common.share')}
             isDisabled={!data}
             onPress={() => setIsExporting(true)}
-            className="flex-1"
           />
         )
       }

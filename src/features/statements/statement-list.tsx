@@ -3,13 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { TimeEntry } from '@/api/schema';
 import { CardList, type CardListSection } from '@/components/card-list';
-import { SectionHeader } from '@/components/section-header';
 import { SegmentedControl } from '@/components/segmented-control';
-import { Text } from '@/components/text';
+import { DayHeader } from '@/features/time/day-header';
 import { sumWorkedMinutes } from '@/features/time/rules/duration';
 import { TimeEntryRow } from '@/features/time/time-entry-row';
-import { formatDuration } from '@/i18n/format';
-import { useFormat } from '@/i18n/use-format';
 import type { Month } from '@/lib/dates';
 import { useAccount } from '@/session/session-context';
 
@@ -17,6 +14,7 @@ import { ClientTotalRow } from './client-total-row';
 import { groupEntriesByDay, listClientTotals, type ClientTotal } from './totals';
 
 const tabs = ['clients', 'entries'] as const;
+type Tab = (typeof tabs)[number];
 
 interface StatementListProps {
   month: Month;
@@ -29,25 +27,19 @@ interface StatementListProps {
 export function StatementList({ month, entries, header, empty }: StatementListProps) {
   const { t } = useTranslation();
   const { timeZone } = useAccount();
-  const { formatDay } = useFormat();
-  const [tab, setTab] = useState<(typeof tabs)[number]>('clients');
+  const [tab, setTab] = useState<Tab>('clients');
   const clientTotals = useMemo(() => listClientTotals(entries ?? []), [entries]);
 
   const sections = useMemo((): CardListSection<ClientTotal | TimeEntry>[] => {
     if (tab === 'clients') return [{ key: 'clients', items: clientTotals }];
-    return groupEntriesByDay(entries ?? [], timeZone).map(([day, items]) => {
-      const total = (
-        <Text variant="caption" weight="bold" color="primary" isTabular>
-          {t('time.hours', { duration: formatDuration(sumWorkedMinutes(items)) })}
-        </Text>
-      );
-      return {
-        key: day,
-        items,
-        header: <SectionHeader variant="overline" title={formatDay(day, 'weekdayLong')} trailing={total} />,
-      };
-    });
-  }, [tab, clientTotals, entries, timeZone, formatDay, t]);
+    return groupEntriesByDay(entries ?? [], timeZone).map(([day, items]) => ({
+      key: day,
+      items,
+      header: (
+        <DayHeader summary={{ day, entries: items, workedMinutes: sumWorkedMinutes(items), hints: [] }} />
+      ),
+    }));
+  }, [tab, clientTotals, entries, timeZone]);
 
   return (
     <CardList
@@ -63,7 +55,7 @@ export function StatementList({ month, entries, header, empty }: StatementListPr
         <>
           {header}
           {!!entries?.length && (
-            <SegmentedControl
+            <SegmentedControl<Tab>
               options={tabs.map((value) => ({ value, label: t(`statements.tabs.${value}`) }))}
               value={tab}
               onChange={setTab}

@@ -8,7 +8,7 @@ import { QueryFallback } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import type { RouteProps } from '@/components/screen-definitions';
 import { useFormat } from '@/i18n/use-format';
-import { useRecord, useRecords } from '@/session/queries';
+import { useRecords } from '@/session/queries';
 import { useAccount } from '@/session/session-context';
 import { useUserName } from '@/session/users';
 
@@ -28,19 +28,18 @@ export function StatementScreen({ route: { params } }: RouteProps<'Statement'>) 
   const { t } = useTranslation();
   const { user } = useAccount();
   const { today } = useFormat();
-  const namedQuery = useRecord('month_statement', params?.id);
   const dueQuery = useDueStatements();
-  if (namedQuery.data === undefined || dueQuery.data === undefined) {
+  if (!dueQuery.data) {
     return (
       <Screen title={t('statements.title')}>
-        <QueryFallback query={dueQuery.data ? namedQuery : dueQuery} />
+        <QueryFallback query={dueQuery} />
       </Screen>
     );
   }
-  const userId = namedQuery.data?.userId ?? params?.userId ?? user.id;
+  const userId = params?.userId ?? user.id;
   const dueMonth = userId === user.id ? dueQuery.data[0]?.month : undefined;
-  const month = namedQuery.data?.month ?? params?.month ?? dueMonth ?? today.slice(0, 7);
-  return <Statement key={JSON.stringify(params)} userId={userId} month={month} />;
+  const month = params?.month ?? dueMonth ?? today.slice(0, 7);
+  return <Statement key={`${userId} ${params?.month}`} userId={userId} month={month} />;
 }
 
 /** The user's own entries come from the phone, and a colleague's from the server. */
