@@ -5,7 +5,7 @@ import type { TimeEntry } from '@/api/schema';
 import { CardList, type CardListSection } from '@/components/card-list';
 import { SegmentedControl } from '@/components/segmented-control';
 import { DayHeader } from '@/features/time/day-header';
-import { sumWorkedMinutes } from '@/features/time/rules/duration';
+import { isStopped, sumWorkedMinutes } from '@/features/time/rules/duration';
 import { TimeEntryRow } from '@/features/time/time-entry-row';
 import type { Month } from '@/lib/dates';
 import { useAccount } from '@/session/session-context';
@@ -36,7 +36,14 @@ export function StatementList({ month, entries, header, empty }: StatementListPr
       key: day,
       items,
       header: (
-        <DayHeader summary={{ day, entries: items, workedMinutes: sumWorkedMinutes(items), hints: [] }} />
+        <DayHeader
+          summary={{
+            day,
+            entries: items.filter(isStopped),
+            workedMinutes: sumWorkedMinutes(items),
+            hints: [],
+          }}
+        />
       ),
     }));
   }, [tab, clientTotals, entries, timeZone]);
