@@ -108,7 +108,8 @@ func applyInput(record api.Absence, input api.AbsenceInput) api.Absence {
 }
 
 // applyDates follows a change of an absence's dates or status. It brings the pool in line, and
-// leaves the coordinators one alert if the absence needs a decision or is a sick report.
+// leaves the coordinators one alert if the absence needs a decision or is a sick report. Both
+// share one kind of alert, so that a notification does not reveal sickness.
 func applyDates(ctx context.Context, tx *database.Tx, record api.Absence) error {
 	if err := assignment.ReturnForAbsence(ctx, tx, record.ID); err != nil {
 		return err
@@ -116,12 +117,11 @@ func applyDates(ctx context.Context, tx *database.Tx, record api.Absence) error 
 	if err := assignment.PoolForAbsence(ctx, tx, record.ID); err != nil {
 		return err
 	}
-	alertKind, needsAlert := api.AlertKindAbsenceRequested, record.Status == api.AbsenceStatusRequested
-	if record.Kind == api.AbsenceKindSick {
-		alertKind, needsAlert = api.AlertKindAbsenceRequested, record.Status == api.AbsenceStatusApproved
-	}
-	if err := alert.Withdraw(ctx, tx, alertKind, record.ID); err != nil || !needsAlert {
+	if err := alert.Withdraw(ctx, tx, api.AlertKindAbsenceRequested, record.ID); err != nil {
 		return err
 	}
-	return alert.SendToCoordinators(ctx, tx, alertKind, api.EntityAbsence, record.ID)
+	if record.Status == api.AbsenceStatusRequested || (record.Kind == api.AbsenceKindSick && isActive(record)) {
+		return alert.SendToCoordinators(ctx, tx, api.AlertKindAbsenceRequested, api.EntityAbsence, record.ID)
+	}
+	return nil
 }

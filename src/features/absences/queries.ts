@@ -9,7 +9,7 @@ import { useCacheQuery, useRecords } from '@/session/queries';
 import { useAccount } from '@/session/session-context';
 import { useUsers } from '@/session/users';
 
-import type { WorkCalendar } from './balance';
+import { calculateBalance, type WorkCalendar } from './balance';
 import { useHolidays } from './holidays';
 import { ACTIVE_STATUSES, getAbsenceRange, type AbsenceDates } from './rules';
 
@@ -70,12 +70,11 @@ export function usePendingApprovals() {
 }
 
 /** The decided requests that are upcoming or ended recently, latest decision first. */
-export function useDecidedAbsences(isEnabled: boolean) {
+export function useDecidedAbsences() {
   const endsAfter = addDays(useFormat().today, -DECISION_HISTORY_DAY_COUNT);
   return useCacheQuery({
     key: ['decidedAbsences', endsAfter],
     topics: ['absence'],
-    isEnabled,
     async read(database) {
       const getDecisionTime = (absence: Absence) => (absence.decidedAt ? getEpochMs(absence.decidedAt) : 0);
       const absences = await listRecords(database, 'absence', { endsAfter });
@@ -113,4 +112,12 @@ export function useAffectedAssignments(userId: string, dates: AbsenceDates, stat
       (status === 'scheduled' || assignment.releasedBy === userId) &&
       getEpochMs(assignment.end) > now.getTime(),
   );
+}
+
+/** Undefined until the user's absences and employment have loaded. */
+export function useVacationBalance(userId: string, year: number) {
+  const absences = useUserAbsences(userId).data;
+  const employment = useEmployment(userId);
+  const calendar = useWorkCalendar(userId);
+  return absences && employment && calendar && calculateBalance(absences, employment, calendar, year);
 }

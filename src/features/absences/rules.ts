@@ -87,3 +87,11 @@ export function getAbsenceActions(absence: Absence, { isOwner, isApprover, today
 }
 
 export type AbsenceActions = ReturnType<typeof getAbsenceActions>;
+
+export function groupByUser<Item extends Pick<Absence, 'userId'>>(absences: Item[]): Map<string, Item[]> {
+  const absencesByUserId = new Map<string, Item[]>();
+  for (const absence of absences) {
+    absencesByUserId.set(absence.userId, [...(absencesByUserId.get(absence.userId) ?? []), absence]);
+  }
+  return absencesByUserId;
+}
