@@ -1,0 +1,135 @@
+import type { TFunction } from 'i18next';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/banner';
+import { IconButton } from '@/components/button';
+import { CardList } from '@/components/card-list';
+import { Chip, ChipRow } from '@/components/chip';
+import { EmptyState } from '@/components/empty-state';
+import { QueryFallback } from '@/components/query-state';
+import { SectionHeader } from '@/components/section-header';
+import { SearchField } from '@/components/text-field';
+import { getErrorText } from '@/i18n/error-text';
+import type { Format } from '@/i18n/format';
+import { useFormat } from '@/i18n/use-format';
+import { addDays, getDay, getWeekStart } from '@/lib/dates';
+import { useAccount } from '@/session/session-context';
+
+import { documentationTypes } from '../documentation-types';
+import { useHistoryDownload } from '../remote-queries';
+import { HistoryListItem } from './history-list-item';
+import type { HistoryFilter, HistoryRow } from './history-rows';
+import { useHistory } from './use-history';
+
+const filters: HistoryFilter[] = ['all', 'drafts', ...documentationTypes, 'concerns', 'time'];
+
+/** This week, last week, then one group per month. */
+function groupByPeriod(rows: HistoryRow[], timeZone: string, format: Format, t: TFunction) {
+  const weekStart = getWeekStart(format.today);
+  const [lastWeekStart, nextWeekStart] = [addDays(weekStart, -7), addDays(weekStart, 7)];
+  const groups: { key: string; title: string; items: HistoryRow[] }[] = [];
+  for (const row of rows) {
+    const day = getDay(row.start, timeZone);
+    const week = day >= nextWeekStart ? 'later' : day >= weekStart ? 'thisWeek' : day >= lastWeekStart && 'lastWeek';
+    const key = week || day.slice(0, 7);
+    if (groups.at(-1)?.key !== key) {
+      groups.push({ key, title: week ? t(`documentation.history.${week}`) : format.formatMonth(key), items: [] });
+    }
+    groups.at(-1)!.items.push(row);
+  }
+  return groups;
+}
+
+/** The History tab of a client file, for a `Screen` with `layout="fill"`. `header` scrolls with it. */
+export function HistoryList({ clientId, header }: { clientId: string; header?: ReactNode }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { timeZone } = useAccount();
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [filter, setFilter] = useState<HistoryFilter>('all');
+  const [searchText, setSearchText] = useState('');
+  const { query, rows, isNarrowed, loadMore } = useHistory(clientId, filter, searchText);
+  const download = useHistoryDownload(clientId);
+
+  const groups = useMemo(() => groupByPeriod(rows, timeZone, format, t), [rows, timeZone, format, t]);
+  // The first title shares its line with the search button, in the list's header.
+  const sections = useMemo(
+    () =>
+      groups.map(({ key, title, items }, index) => ({
+        key,
+        items,
+        header: index > 0 ? <SectionHeader variant="overline" title={title} /> : undefined,
+      })),
+    [groups],
+  );
+
+  function toggleSearch() {
+    setIsSearchOpen(!isSearchOpen);
+    setSearchText('');
+    setFilter('all');
+  }
+
+  const searchButton = (
+    <IconButton
+      icon={isSearchOpen ? 'close' : 'search-outline'}
+      variant="ghost"
+      label={t(isSearchOpen ? 'documentation.history.closeSearch' : 'documentation.history.openSearch')}
+      onPress={toggleSearch}
+      className="-my-3 -mr-2"
+    />
+  );
+  const listHeader = (
+    <>
+      {header}
+      {!!download.error && rows.length > 0 && (
+        <Banner
+          tone="neutral"
+          icon="cloud-offline-outline"
+          title={getErrorText(t, download.error)}
+          message={t('documentation.history.mayBeOutdated')}
+          action={{ label: t('common.tryAgain'), onPress: () => void download.refetch() }}
+        />
+      )}
+      {isSearchOpen && (
+        <View className="gap-3">
+          <SearchField value={searchText} onChange={setSearchText} placeholder={t('documentation.history.search')} />
+          <ChipRow>
+            {filters.map((name) => (
+              <Chip
+                key={name}
+                label={t(`documentation.history.filters.${name}`)}
+                isSelected={name === filter}
+                onPress={() => setFilter(name)}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      )}
+      {(isSearchOpen || rows.length > 0) && (
+        <SectionHeader variant="overline" title={groups[0]?.title ?? ''} trailing={searchButton} />
+      )}
+    </>
+  );
+
+  const isAwaitingDownload = download.isEnabled && !download.isSuccess && !isNarrowed;
+  return (
+    <CardList
+      header={listHeader}
+      sections={sections}
+      renderItem={(row) => <HistoryListItem row={row} />}
+      onEndReached={loadMore}
+      empty={
+        <QueryFallback query={isAwaitingDownload ? download : query}>
+          <EmptyState
+            isCompact
+            icon={isNarrowed ? 'search-outline' : 'document-text-outline'}
+            title={t(isNarrowed ? 'common.noResults' : 'documentation.history.emptyTitle')}
+            message={t(isNarrowed ? 'documentation.history.noResultsMessage' : 'documentation.history.emptyMessage')}
+          />
+        </QueryFallback>
+      }
+    />
+  );
+}

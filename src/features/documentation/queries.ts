@@ -1,0 +1,90 @@
+import type { Documentation } from '@/api/schema';
+import type { Queryable } from '@/database/database';
+import { listRecords, parseRecordRow, type Cached, type RecordRow } from '@/database/read-records';
+import { addMinutes } from '@/lib/dates';
+import { useCacheQuery, useRecords } from '@/session/queries';
+import { useAccount } from '@/session/session-context';
+
+import type { Draft } from './rules/draft';
+import { isLinkedTimeEntry } from './rules/time-link';
+
+const DAY_MINUTES = 24 * 60;
+
+/** The user's entries that are not final, newest first. */
+export function useOwnDrafts() {
+  return useRecords('documentation', {
+    userId: useAccount().user.id,
+    status: ['draft', 'signed'],
+    order: 'descending',
+  });
+}
+
+/** Versions that repeat one wording count as one concern. */
+async function listOpenConcerns(source: Queryable, clientId?: string): Promise<Cached<'documentation'>[]> {
+  const rows = await source.query<RecordRow>(
+    `SELECT data, is_pending FROM records
+     WHERE entity = 'documentation' AND data ->> 'childProtectionConcern' AND data ->> 'concernAcknowledgedAt' IS NULL
+       AND client_id = coalesce(?, client_id)
+     ORDER BY start_at DESC`,
+    [clientId ?? null],
+  );
+  const entries = rows.map((row) => parseRecordRow<'documentation'>(row));
+  return entries.filter(
+    (entry) => !entries.some((other) => other.supersedesId === entry.id && other.concernSummary === entry.concernSummary),
+  );
+}
+
+/** The child protection concerns that no coordinator has acknowledged, newest first. */
+export function useOpenConcerns(clientId?: string) {
+  return useCacheQuery({
+    key: ['openConcerns', clientId],
+    topics: ['documentation'],
+    read: (database) => listOpenConcerns(database, clientId),
+  });
+}
+
+/** An entry's own signatures, valid and voided, oldest first. */
+export function useSignatures(docId: string) {
+  return useRecords('signature', { parentId: docId });
+}
+
+/** All versions of an entry, oldest first. */
+export async function listVersions(source: Queryable, originalId: string): Promise<Cached<'documentation'>[]> {
+  const versions = await listRecords(source, 'documentation', { ids: [originalId] });
+  for (const version of versions) {
+    const [correction] = await listRecords(source, 'documentation', { parentId: version.id });
+    if (correction) versions.push(correction);
+  }
+  return versions;
+}
+
+export function useVersions(entry: Pick<Documentation, 'id' | 'originalId'>) {
+  const originalId = entry.originalId ?? entry.id;
+  return useCacheQuery({
+    key: ['documentationVersions', originalId],
+    topics: ['documentation'],
+    read: (database) => listVersions(database, originalId),
+  });
+}
+
+type Visit = Pick<Draft, 'id' | 'clientId' | 'authorId' | 'occurredAt' | 'endedAt' | 'supersedesId' | 'originalId'>;
+
+/** The time booked for a visit, by start. It stays linked to version 1. */
+export async function listLinkedTimeEntries(source: Queryable, visit: Visit): Promise<Cached<'time_entry'>[]> {
+  if (visit.originalId) return listRecords(source, 'time_entry', { parentId: visit.originalId });
+  const candidates = await listRecords(source, 'time_entry', {
+    clientId: visit.clientId,
+    startsFrom: addMinutes(visit.occurredAt, -DAY_MINUTES),
+    startsBefore: addMinutes(visit.endedAt ?? visit.occurredAt, DAY_MINUTES),
+  });
+  return candidates.filter((timeEntry) => isLinkedTimeEntry(timeEntry, visit));
+}
+
+export function useLinkedTimeEntries(visit: Visit) {
+  return useCacheQuery({
+    key: ['linkedTimeEntries', visit.id, visit.occurredAt, visit.endedAt],
+    topics: ['time_entry'],
+    read: (database) => listLinkedTimeEntries(database, visit),
+    keepsPreviousData: true,
+  });
+}
