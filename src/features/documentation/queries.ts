@@ -1,12 +1,14 @@
 import type { Documentation } from '@/api/schema';
 import type { Queryable } from '@/database/database';
-import { listRecords, parseRecordRow, type Cached, type RecordRow } from '@/database/read-records';
+import { getRecord, listRecords, parseRecordRow, type Cached, type RecordRow } from '@/database/read-records';
+import { findDocumentationId } from '@/features/time/rules/documentation-link';
 import { addMinutes } from '@/lib/dates';
 import { useCacheQuery, useRecords } from '@/session/queries';
-import { useAccount } from '@/session/session-context';
+import type { Session } from '@/session/session';
+import { useAccount, useSession } from '@/session/session-context';
 
-import type { Draft } from './rules/draft';
-import { isLinkedTimeEntry } from './rules/time-link';
+import { toPendingRecord, type Draft } from './rules/draft';
+import { isValidSignature } from './rules/signature-scope';
 
 const DAY_MINUTES = 24 * 60;
 
@@ -43,9 +45,28 @@ export function useOpenConcerns(clientId?: string) {
   });
 }
 
-/** An entry's own signatures, valid and voided, oldest first. */
-export function useSignatures(docId: string) {
-  return useRecords('signature', { parentId: docId });
+/** An entry's own signatures and those that it inherits, each oldest first. */
+export async function readSignatures(source: Queryable, docId: string) {
+  const entry = await getRecord(source, 'documentation', docId);
+  const signatures = await listRecords(source, 'signature', { parentId: docId });
+  return {
+    valid: signatures.filter((signature) => isValidSignature(signature, entry)),
+    voided: signatures.filter((signature) => !isValidSignature(signature, entry)),
+    inherited: await listRecords(source, 'signature', { ids: entry?.inheritedSignatureIds ?? [] }),
+  };
+}
+
+export type EntrySignatures = Awaited<ReturnType<typeof readSignatures>>;
+
+const noSignatures: EntrySignatures = { valid: [], voided: [], inherited: [] };
+
+export function useSignatures(docId: string): EntrySignatures {
+  const { data } = useCacheQuery({
+    key: ['signatures', docId],
+    topics: ['signature', 'documentation'],
+    read: (database) => readSignatures(database, docId),
+  });
+  return data ?? noSignatures;
 }
 
 /** All versions of an entry, oldest first. */
@@ -67,24 +88,24 @@ export function useVersions(entry: Pick<Documentation, 'id' | 'originalId'>) {
   });
 }
 
-type Visit = Pick<Draft, 'id' | 'clientId' | 'authorId' | 'occurredAt' | 'endedAt' | 'supersedesId' | 'originalId'>;
-
 /** The time booked for a visit, by start. It stays linked to version 1. */
-export async function listLinkedTimeEntries(source: Queryable, visit: Visit): Promise<Cached<'time_entry'>[]> {
-  if (visit.originalId) return listRecords(source, 'time_entry', { parentId: visit.originalId });
-  const candidates = await listRecords(source, 'time_entry', {
+export async function listLinkedTimeEntries({ database, device }: Session, visit: Draft): Promise<Cached<'time_entry'>[]> {
+  if (visit.originalId) return listRecords(database, 'time_entry', { parentId: visit.originalId });
+  const candidates = await listRecords(database, 'time_entry', {
     clientId: visit.clientId,
     startsFrom: addMinutes(visit.occurredAt, -DAY_MINUTES),
     startsBefore: addMinutes(visit.endedAt ?? visit.occurredAt, DAY_MINUTES),
   });
-  return candidates.filter((timeEntry) => isLinkedTimeEntry(timeEntry, visit));
+  const entries = [toPendingRecord(visit, [], null)];
+  return candidates.filter((timeEntry) => findDocumentationId(timeEntry, entries, device.getNow()) === visit.id);
 }
 
-export function useLinkedTimeEntries(visit: Visit) {
+export function useLinkedTimeEntries(visit: Draft) {
+  const session = useSession();
   return useCacheQuery({
     key: ['linkedTimeEntries', visit.id, visit.occurredAt, visit.endedAt],
     topics: ['time_entry'],
-    read: (database) => listLinkedTimeEntries(database, visit),
+    read: () => listLinkedTimeEntries(session, visit),
     keepsPreviousData: true,
   });
 }

@@ -1,10 +1,10 @@
 import type { DocumentationType, Signature } from '@/api/schema';
-import type { Queryable } from '@/database/database';
 import { listRecords, type Cached } from '@/database/read-records';
+import { findDocumentationId } from '@/features/time/rules/documentation-link';
 import { getEpochMs } from '@/lib/dates';
+import type { Session } from '@/session/session';
 
 import { isValidSignature } from '../rules/signature-scope';
-import { isLinkedTimeEntry } from '../rules/time-link';
 
 /** A visit's entry and its time share one row. Time without an entry has a row of its own. */
 export type HistoryRow = EntryRow | TimeRow;
@@ -34,12 +34,13 @@ export function buildHistoryRows(
   entries: Cached<'documentation'>[],
   timeEntries: Cached<'time_entry'>[],
   draftSignatures: Signature[],
+  now: Date,
 ): HistoryRow[] {
   const supersededIds = new Set(entries.map((entry) => entry.status === 'final' && entry.supersedesId));
   const rowsById = new Map<string, EntryRow>();
   for (const entry of entries) {
     const signatures = draftSignatures.filter((signature) => signature.docId === entry.id);
-    const hasOwnSignature = signatures.length > 0 ? signatures.some(isValidSignature) : entry.signatureIds.length > 0;
+    const hasOwnSignature = signatures.length > 0 ? signatures.some((signature) => isValidSignature(signature, entry)) : entry.signatureIds.length > 0;
     rowsById.set(entry.id, {
       kind: 'entry',
       id: entry.id,
@@ -56,7 +57,7 @@ export function buildHistoryRows(
   for (const timeEntry of timeEntries) {
     // The server has linked everything that it has received.
     const candidates = timeEntry.isPending ? entries : pendingEntries;
-    const docId = timeEntry.docId ?? candidates.find((entry) => isLinkedTimeEntry(timeEntry, entry))?.id;
+    const docId = findDocumentationId(timeEntry, candidates, now);
     const row = docId && rowsById.get(docId);
     if (row) row.timeEntries.push(timeEntry);
     else timeRows.push({ kind: 'time', id: timeEntry.id, start: timeEntry.start, timeEntry });
@@ -72,12 +73,13 @@ export function buildHistoryRows(
 }
 
 /** Reads the newest `limit` records of each kind, or all without a limit. */
-export async function readHistory(source: Queryable, clientId: string, limit?: number) {
+export async function readHistory({ database, device }: Session, clientId: string, limit?: number) {
   const filter = { clientId, order: 'descending', limit } as const;
-  const entries = await listRecords(source, 'documentation', filter);
-  const timeEntries = await listRecords(source, 'time_entry', filter);
+  const entries = await listRecords(database, 'documentation', filter);
+  const timeEntries = await listRecords(database, 'time_entry', filter);
   const draftIds = entries.filter((entry) => entry.status !== 'final').map((entry) => entry.id);
-  const rows = buildHistoryRows(entries, timeEntries, await listRecords(source, 'signature', { parentId: draftIds }));
+  const draftSignatures = await listRecords(database, 'signature', { parentId: draftIds });
+  const rows = buildHistoryRows(entries, timeEntries, draftSignatures, device.getNow());
 
   // Before the last record of a truncated list, rows of that kind would be missing.
   const truncatedStarts = [

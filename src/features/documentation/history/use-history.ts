@@ -2,6 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 
 import { createSearchKey, createSearchMatcher } from '@/lib/search';
 import { useCacheQuery } from '@/session/queries';
+import { useSession } from '@/session/session-context';
 
 import { getPlainText } from '../rules/body-html';
 import { matchesFilter, readHistory, type HistoryFilter, type HistoryRow } from './history-rows';
@@ -26,6 +27,7 @@ function getSearchKey(row: HistoryRow): string {
 
 /** The plain list grows as it is scrolled. A filter or a search reads the whole history. */
 export function useHistory(clientId: string, filter: HistoryFilter, searchText: string) {
+  const session = useSession();
   const [pageLimit, setPageLimit] = useState(FIRST_PAGE_SIZE);
   const searchQuery = useDeferredValue(searchText.trim());
   const isNarrowed = filter !== 'all' || searchQuery !== '';
@@ -33,7 +35,7 @@ export function useHistory(clientId: string, filter: HistoryFilter, searchText: 
   const query = useCacheQuery({
     key: ['history', clientId, limit],
     topics: ['documentation', 'time_entry', 'signature'],
-    read: (database) => readHistory(database, clientId, limit),
+    read: () => readHistory(session, clientId, limit),
     keepsPreviousData: true,
   });
 

@@ -1,4 +1,4 @@
-import type { Documentation, DocumentationInput } from '@/api/schema';
+import type { Documentation, DocumentationInput, TimeEntry } from '@/api/schema';
 
 /** An entry as its author edits it. `revision` is the one at which the edit began. */
 export type Draft = Pick<
@@ -69,18 +69,25 @@ export function createCorrection(
   };
 }
 
+/** A draft that was begun while its timer ran has no end. `timeEntries` are its linked ones, by start. */
+export function addBookedEnd(draft: Draft, timeEntries: TimeEntry[]): Draft {
+  const end = timeEntries.at(-1)?.end;
+  const isMissingEnd = !draft.endedAt && !draft.supersedesId;
+  return isMissingEnd && end && Date.parse(end) > Date.parse(draft.occurredAt) ? { ...draft, endedAt: end } : draft;
+}
+
 export function toInput(draft: Draft): DocumentationInput {
   const { id, authorId, version, originalId, ...input } = draft;
   return { ...input, childProtectionConcern: !!draft.concernSummary };
 }
 
 /** What screens show until the server answers. `stored` is the record that the phone holds. */
-export function toPendingRecord(draft: Draft, stored: Documentation | null): Documentation {
+export function toPendingRecord(draft: Draft, signatureIds: string[], stored: Documentation | null): Documentation {
   const keepsAcknowledgement = stored?.concernSummary === draft.concernSummary;
   return {
     ...draft,
-    status: 'draft',
-    signatureIds: [],
+    status: signatureIds.length > 0 ? 'signed' : 'draft',
+    signatureIds,
     inheritedSignatureIds: stored?.inheritedSignatureIds ?? [],
     childProtectionConcern: !!draft.concernSummary,
     concernAcknowledgedAt: keepsAcknowledgement ? stored?.concernAcknowledgedAt : undefined,

@@ -1,4 +1,5 @@
 import type { Signature, SignatureScope, SignedValues } from '@/api/schema';
+import type { Cached } from '@/database/read-records';
 
 import { sanitiseBodyHtml } from './body-html';
 
@@ -19,15 +20,13 @@ export function matchesInScope(signed: SignedValues, current: SignedValues, scop
   return serialiseCoveredValues(signed, scope) === serialiseCoveredValues(current, scope);
 }
 
-export function isValidSignature(signature: Signature): boolean {
-  return !signature.voidedAt;
+/** The server voids a signature when the change arrives. Until then the entry's pending record leaves it out. */
+export function isValidSignature(signature: Signature, entry: Cached<'documentation'> | null): boolean {
+  return !signature.voidedAt && (!entry?.isPending || entry.signatureIds.includes(signature.id));
 }
 
-/** The valid signatures that a change from `before` to `after` voids. */
-export function listVoidedByChange(signatures: Signature[], before: SignedValues, after: SignedValues): Signature[] {
-  return signatures.filter(
-    (signature) => isValidSignature(signature) && !matchesInScope(before, after, signature.signatureScope),
-  );
+export function listVoidedByChange(validSignatures: Signature[], before: SignedValues, after: SignedValues): Signature[] {
+  return validSignatures.filter((signature) => !matchesInScope(before, after, signature.signatureScope));
 }
 
 export function pickSignedValues(values: SignedValues, scope: SignatureScope): SignedValues {
