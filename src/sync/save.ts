@@ -19,6 +19,11 @@ function enqueueChanges(context: WriteContext, changes: Change[], canMerge: bool
   });
 }
 
+/** Like `saveChanges`, but leaves the sending to the next sync, so that frequent autosaves merge. */
+export async function queueChanges(context: WriteContext, changes: Change[]): Promise<void> {
+  await enqueueChanges(context, changes, true);
+}
+
 /** Stores all changes or none, and resolves as soon as they are safe on the phone. */
 export async function saveChanges(context: WriteContext, changes: Change[]): Promise<void> {
   await enqueueChanges(context, changes, true);

@@ -16,7 +16,10 @@ export function ConcernBanner({ clientId }: { clientId: string }) {
       icon="warning"
       title={t('documentation.concern.openTitle')}
       message={entry.concernSummary}
-      action={{ label: t('documentation.openEntry'), onPress: () => navigate('Documentation', { id: entry.id }) }}
+      action={{
+        label: t('documentation.openEntry'),
+        onPress: () => navigate('Documentation', { id: entry.id }),
+      }}
     />
   ));
 }

@@ -1,7 +1,12 @@
 import type { DocumentationType } from '@/api/schema';
 import type { IconName } from '@/components/icon';
 
-export const documentationTypes: DocumentationType[] = ['home_visit', 'parent_meeting', 'assignment', 'other'];
+export const documentationTypes: DocumentationType[] = [
+  'home_visit',
+  'parent_meeting',
+  'assignment',
+  'other',
+];
 
 export const documentationIcons: Record<DocumentationType, IconName> = {
   home_visit: 'home-outline',

@@ -32,7 +32,10 @@ async function listOpenConcerns(source: Queryable, clientId?: string): Promise<C
   );
   const entries = rows.map((row) => parseRecordRow<'documentation'>(row));
   return entries.filter(
-    (entry) => !entries.some((other) => other.supersedesId === entry.id && other.concernSummary === entry.concernSummary),
+    (entry) =>
+      !entries.some(
+        (other) => other.supersedesId === entry.id && other.concernSummary === entry.concernSummary,
+      ),
   );
 }
 
@@ -70,7 +73,10 @@ export function useSignatures(docId: string): EntrySignatures {
 }
 
 /** All versions of an entry, oldest first. */
-export async function listVersions(source: Queryable, originalId: string): Promise<Cached<'documentation'>[]> {
+export async function listVersions(
+  source: Queryable,
+  originalId: string,
+): Promise<Cached<'documentation'>[]> {
   const versions = await listRecords(source, 'documentation', { ids: [originalId] });
   for (const version of versions) {
     const [correction] = await listRecords(source, 'documentation', { parentId: version.id });
@@ -89,7 +95,10 @@ export function useVersions(entry: Pick<Documentation, 'id' | 'originalId'>) {
 }
 
 /** The time booked for a visit, by start. It stays linked to version 1. */
-export async function listLinkedTimeEntries({ database, device }: Session, visit: Draft): Promise<Cached<'time_entry'>[]> {
+export async function listLinkedTimeEntries(
+  { database, device }: Session,
+  visit: Draft,
+): Promise<Cached<'time_entry'>[]> {
   if (visit.originalId) return listRecords(database, 'time_entry', { parentId: visit.originalId });
   const candidates = await listRecords(database, 'time_entry', {
     clientId: visit.clientId,
@@ -97,7 +106,9 @@ export async function listLinkedTimeEntries({ database, device }: Session, visit
     startsBefore: addMinutes(visit.endedAt ?? visit.occurredAt, DAY_MINUTES),
   });
   const entries = [toPendingRecord(visit, [], null)];
-  return candidates.filter((timeEntry) => findDocumentationId(timeEntry, entries, device.getNow()) === visit.id);
+  return candidates.filter(
+    (timeEntry) => findDocumentationId(timeEntry, entries, device.getNow()) === visit.id,
+  );
 }
 
 export function useLinkedTimeEntries(visit: Draft) {

@@ -31,8 +31,16 @@ export async function downloadHistory({ api, database }: Session, clientId: stri
     const params = { path: { id: clientId }, query: { cursor, limit: PAGE_SIZE } };
     const { items, nextCursor }: HistoryList = await getData(api.GET('/clients/{id}/history', { params }));
     await database.runTransaction(async (transaction) => {
-      await storeRecords(transaction, 'documentation', items.flatMap((item) => item.documentation ?? []));
-      await storeRecords(transaction, 'time_entry', items.flatMap((item) => item.timeEntry ?? []));
+      await storeRecords(
+        transaction,
+        'documentation',
+        items.flatMap((item) => item.documentation ?? []),
+      );
+      await storeRecords(
+        transaction,
+        'time_entry',
+        items.flatMap((item) => item.timeEntry ?? []),
+      );
     });
     items.forEach((item) => removedIds.delete(item.id));
     cursor = nextCursor ?? undefined;
@@ -73,5 +81,9 @@ async function downloadEntry({ api, database }: Session, id: string): Promise<nu
 /** Fills the cache with an entry and its signatures when the pull does not deliver them. */
 export function useEntryDownload(id: string, isEnabled: boolean) {
   const session = useSession();
-  return useQuery({ queryKey: ['entryDownload', id], queryFn: () => downloadEntry(session, id), enabled: isEnabled });
+  return useQuery({
+    queryKey: ['entryDownload', id],
+    queryFn: () => downloadEntry(session, id),
+    enabled: isEnabled,
+  });
 }

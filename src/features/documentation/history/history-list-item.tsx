@@ -21,7 +21,11 @@ import { StatusPill } from '../status-pill';
 import type { EntryRow, HistoryRow } from './history-rows';
 
 export function HistoryListItem({ row }: { row: HistoryRow }) {
-  return row.kind === 'entry' ? <EntryListItem row={row} /> : <BookedTimeRow timeEntry={row.timeEntry} showsDay />;
+  return row.kind === 'entry' ? (
+    <EntryListItem row={row} />
+  ) : (
+    <BookedTimeRow timeEntry={row.timeEntry} showsDay />
+  );
 }
 
 function useSubtitle({ entry, timeEntries, isSigned }: EntryRow): string {
@@ -72,9 +76,15 @@ function EntryListItem({ row }: { row: EntryRow }) {
         </Text>
         {(entry.confidential || entry.childProtectionConcern) && (
           <View className="mt-1.5 flex-row flex-wrap gap-1.5">
-            {entry.confidential && <Pill label={t('documentation.confidential')} tone="violet" icon="eye-off" />}
+            {entry.confidential && (
+              <Pill label={t('documentation.confidential')} tone="violet" icon="eye-off" />
+            )}
             {entry.childProtectionConcern && (
-              <Pill label={t('documentation.concern.title')} tone={hasOpenConcern(entry) ? 'danger' : 'neutral'} icon="warning" />
+              <Pill
+                label={t('documentation.concern.title')}
+                tone={hasOpenConcern(entry) ? 'danger' : 'neutral'}
+                icon="warning"
+              />
             )}
           </View>
         )}

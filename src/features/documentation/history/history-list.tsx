@@ -32,10 +32,15 @@ function groupByPeriod(rows: HistoryRow[], timeZone: string, format: Format, t: 
   const groups: { key: string; title: string; items: HistoryRow[] }[] = [];
   for (const row of rows) {
     const day = getDay(row.start, timeZone);
-    const week = day >= nextWeekStart ? 'later' : day >= weekStart ? 'thisWeek' : day >= lastWeekStart && 'lastWeek';
+    const week =
+      day >= nextWeekStart ? 'later' : day >= weekStart ? 'thisWeek' : day >= lastWeekStart && 'lastWeek';
     const key = week || day.slice(0, 7);
     if (groups.at(-1)?.key !== key) {
-      groups.push({ key, title: week ? t(`documentation.history.${week}`) : format.formatMonth(key), items: [] });
+      groups.push({
+        key,
+        title: week ? t(`documentation.history.${week}`) : format.formatMonth(key),
+        items: [],
+      });
     }
     groups.at(-1)!.items.push(row);
   }
@@ -94,7 +99,11 @@ export function HistoryList({ clientId, header }: { clientId: string; header?: R
       )}
       {isSearchOpen && (
         <View className="gap-3">
-          <SearchField value={searchText} onChange={setSearchText} placeholder={t('documentation.history.search')} />
+          <SearchField
+            value={searchText}
+            onChange={setSearchText}
+            placeholder={t('documentation.history.search')}
+          />
           <ChipRow>
             {filters.map((name) => (
               <Chip
@@ -126,7 +135,9 @@ export function HistoryList({ clientId, header }: { clientId: string; header?: R
             isCompact
             icon={isNarrowed ? 'search-outline' : 'document-text-outline'}
             title={t(isNarrowed ? 'common.noResults' : 'documentation.history.emptyTitle')}
-            message={t(isNarrowed ? 'documentation.history.noResultsMessage' : 'documentation.history.emptyMessage')}
+            message={t(
+              isNarrowed ? 'documentation.history.noResultsMessage' : 'documentation.history.emptyMessage',
+            )}
           />
         </QueryFallback>
       }

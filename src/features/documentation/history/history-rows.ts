@@ -40,7 +40,10 @@ export function buildHistoryRows(
   const rowsById = new Map<string, EntryRow>();
   for (const entry of entries) {
     const signatures = draftSignatures.filter((signature) => signature.docId === entry.id);
-    const hasOwnSignature = signatures.length > 0 ? signatures.some((signature) => isValidSignature(signature, entry)) : entry.signatureIds.length > 0;
+    const hasOwnSignature =
+      signatures.length > 0
+        ? signatures.some((signature) => isValidSignature(signature, entry))
+        : entry.signatureIds.length > 0;
     rowsById.set(entry.id, {
       kind: 'entry',
       id: entry.id,

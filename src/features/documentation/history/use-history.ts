@@ -42,7 +42,9 @@ export function useHistory(clientId: string, filter: HistoryFilter, searchText: 
   const allRows = query.data?.rows;
   const rows = useMemo(() => {
     const isMatch = createSearchMatcher(searchQuery);
-    return (allRows ?? []).filter((row) => matchesFilter(row, filter) && (!searchQuery || isMatch(getSearchKey(row))));
+    return (allRows ?? []).filter(
+      (row) => matchesFilter(row, filter) && (!searchQuery || isMatch(getSearchKey(row))),
+    );
   }, [allRows, filter, searchQuery]);
 
   // Each step reads from the newest record again. Doubling keeps the total work linear.

@@ -20,7 +20,9 @@ export type Draft = Pick<
 > &
   Required<Pick<Documentation, 'participants' | 'bodyHtml' | 'fileIds'>>;
 
-export function createDraft(values: Pick<Draft, 'id' | 'clientId' | 'authorId' | 'occurredAt'> & Partial<Draft>): Draft {
+export function createDraft(
+  values: Pick<Draft, 'id' | 'clientId' | 'authorId' | 'occurredAt'> & Partial<Draft>,
+): Draft {
   return {
     type: 'home_visit',
     participants: '',
@@ -73,7 +75,9 @@ export function createCorrection(
 export function addBookedEnd(draft: Draft, timeEntries: TimeEntry[]): Draft {
   const end = timeEntries.at(-1)?.end;
   const isMissingEnd = !draft.endedAt && !draft.supersedesId;
-  return isMissingEnd && end && Date.parse(end) > Date.parse(draft.occurredAt) ? { ...draft, endedAt: end } : draft;
+  return isMissingEnd && end && Date.parse(end) > Date.parse(draft.occurredAt)
+    ? { ...draft, endedAt: end }
+    : draft;
 }
 
 export function toInput(draft: Draft): DocumentationInput {
@@ -82,7 +86,11 @@ export function toInput(draft: Draft): DocumentationInput {
 }
 
 /** What screens show until the server answers. `stored` is the record that the phone holds. */
-export function toPendingRecord(draft: Draft, signatureIds: string[], stored: Documentation | null): Documentation {
+export function toPendingRecord(
+  draft: Draft,
+  signatureIds: string[],
+  stored: Documentation | null,
+): Documentation {
   const keepsAcknowledgement = stored?.concernSummary === draft.concernSummary;
   return {
     ...draft,

@@ -12,5 +12,7 @@ export function formatParticipants(names: string[]): string {
 /** Suggests a role from a contact's free-text relation. Grandparents, step-parents and foster parents are `other`. */
 export function suggestSignerRole(relation: string): SignerRole {
   if (/vormund|pfleger|guardian/i.test(relation)) return 'guardian';
-  return /^(kinds?|kindes)?(mutter|vater|eltern|mother|father|parent)/i.test(relation.trim()) ? 'parent' : 'other';
+  return /^(kinds?|kindes)?(mutter|vater|eltern|mother|father|parent)/i.test(relation.trim())
+    ? 'parent'
+    : 'other';
 }

@@ -32,12 +32,16 @@ export function parsePath(svgPath: string): Stroke[] {
   return svgPath
     .split('M')
     .slice(1)
-    .map((stroke) => [...stroke.matchAll(/(\d+)[ ,]+(\d+)/g)].map(([, x, y]) => ({ x: Number(x), y: Number(y) })));
+    .map((stroke) =>
+      [...stroke.matchAll(/(\d+)[ ,]+(\d+)/g)].map(([, x, y]) => ({ x: Number(x), y: Number(y) })),
+    );
 }
 
 export function isSignatureEmpty(strokes: Stroke[]): boolean {
   return strokes.every((stroke) =>
-    stroke.every(({ x, y }) => Math.max(Math.abs(x - stroke[0]!.x), Math.abs(y - stroke[0]!.y)) < MIN_STROKE_EXTENT),
+    stroke.every(
+      ({ x, y }) => Math.max(Math.abs(x - stroke[0]!.x), Math.abs(y - stroke[0]!.y)) < MIN_STROKE_EXTENT,
+    ),
   );
 }
 

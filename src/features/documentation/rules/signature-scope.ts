@@ -12,7 +12,12 @@ function serialiseCoveredValues(values: SignedValues, scope: SignatureScope): st
   const attendance = [values.type, getEpochSeconds(values.occurredAt), getEpochSeconds(values.endedAt)];
   if (scope === 'attendance') return JSON.stringify(attendance);
   const fileIds = [...(values.fileIds ?? [])].sort();
-  return JSON.stringify([...attendance, values.participants, sanitiseBodyHtml(values.bodyHtml ?? ''), fileIds]);
+  return JSON.stringify([
+    ...attendance,
+    values.participants,
+    sanitiseBodyHtml(values.bodyHtml ?? ''),
+    fileIds,
+  ]);
 }
 
 /** Whether a signature of `scope` that covers `signed` covers `current` too. Client and author never change. */
@@ -25,7 +30,11 @@ export function isValidSignature(signature: Signature, entry: Cached<'documentat
   return !signature.voidedAt && (!entry?.isPending || entry.signatureIds.includes(signature.id));
 }
 
-export function listVoidedByChange(validSignatures: Signature[], before: SignedValues, after: SignedValues): Signature[] {
+export function listVoidedByChange(
+  validSignatures: Signature[],
+  before: SignedValues,
+  after: SignedValues,
+): Signature[] {
   return validSignatures.filter((signature) => !matchesInScope(before, after, signature.signatureScope));
 }
 
