@@ -24,7 +24,7 @@ export interface VisitForm {
 
 export type VisitFormError = {
   field: 'day' | 'start' | 'end';
-  code: 'client_closed' | 'invalid_time_range' | 'time_does_not_exist';
+  code: 'client_closed' | 'invalid_time_range' | 'clock_time_missing';
 };
 
 export function toVisitForm({ occurredAt, endedAt }: VisitTimes, timeZone: string): VisitForm {
@@ -52,9 +52,9 @@ export function findVisitFormError(
 ): VisitFormError | null {
   const { day, start, end, endDayOffset } = form;
   if (lastDay && day > lastDay) return { field: 'day', code: 'client_closed' };
-  if (!doesClockTimeExist(day, start, timeZone)) return { field: 'start', code: 'time_does_not_exist' };
+  if (!doesClockTimeExist(day, start, timeZone)) return { field: 'start', code: 'clock_time_missing' };
   if (!end) return null;
   if (!doesClockTimeExist(addDays(day, endDayOffset), end, timeZone))
-    return { field: 'end', code: 'time_does_not_exist' };
+    return { field: 'end', code: 'clock_time_missing' };
   return endDayOffset === 0 && end <= start ? { field: 'end', code: 'invalid_time_range' } : null;
 }
