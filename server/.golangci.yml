@@ -6,9 +6,19 @@ linters:
     depguard:
       rules:
         features:
-          files: ['**/internal/**', '!**/internal/httpapi/**', '!**/internal/app/**', '!**/internal/apitest/**', '!$test']
+          files:
+            [
+              '**/internal/**',
+              '!**/internal/httpapi/**',
+              '!**/internal/app/**',
+              '!**/internal/apitest/**',
+              '!$test',
+            ]
           deny:
-            - { pkg: fallbuch/server/internal/httpapi, desc: feature packages do not depend on the HTTP layer }
+            - {
+                pkg: fallbuch/server/internal/httpapi,
+                desc: feature packages do not depend on the HTTP layer,
+              }
         production:
           files: ['!$test', '!**/internal/apitest/**']
           deny:

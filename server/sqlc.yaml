@@ -14,7 +14,11 @@ sql:
         query_parameter_limit: 3
         overrides:
           - { db_type: uuid, go_type: github.com/google/uuid.UUID }
-          - { db_type: uuid, nullable: true, go_type: { import: github.com/google/uuid, type: UUID, pointer: true } }
+          - {
+              db_type: uuid,
+              nullable: true,
+              go_type: { import: github.com/google/uuid, type: UUID, pointer: true },
+            }
           - { db_type: timestamptz, go_type: time.Time }
           - { db_type: timestamptz, nullable: true, go_type: { import: time, type: Time, pointer: true } }
           - { db_type: date, go_type: time.Time }

@@ -1,3 +1,33 @@
+paths:
+  /admin/organisation:
+    put:
+      operationId: putOrganisation
+      summary: Replaces the organisation's settings.
+      security: [{ apiKey: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/OrganisationInput' }
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Organisation' }
+        default: { $ref: '#/components/responses/Problem' }
+  /admin/api-key/rotate:
+    post:
+      operationId: rotateApiKey
+      summary: Replaces the API key. The old key stops working at once.
+      security: [{ apiKey: [] }]
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ApiKey' }
+        default: { $ref: '#/components/responses/Problem' }
 components:
   schemas:
     FederalState: { type: string, enum: [BB, BE, BW, BY, HB, HE, HH, MV, NI, NW, RP, SH, SL, SN, ST, TH] }

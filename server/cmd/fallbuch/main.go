@@ -30,7 +30,7 @@ func main() {
 func newRootCommand() *cobra.Command {
 	root := &cobra.Command{Use: "fallbuch", Short: "The Fallbuch server", SilenceUsage: true, SilenceErrors: true}
 	root.AddCommand(newGenerateKeysCommand(), newMigrateCommand(), newServeCommand())
-	root.AddCommand(newCreateOrganisationCommand())
+	root.AddCommand(newCreateOrganisationCommand(), newSetAddressCommand(), newRotateAPIKeyCommand())
 	root.AddCommand(newVerifyAuditCommand(), newExportClientCommand())
 	root.AddCommand(newImportCommands()...)
 	return root

@@ -1,6 +1,7 @@
 package administration
 
 import (
+	"bytes"
 	"context"
 	"encoding/json"
 	"fmt"
@@ -13,6 +14,7 @@ import (
 
 	"fallbuch/server/internal/access"
 	"fallbuch/server/internal/api"
+	"fallbuch/server/internal/assignment"
 	"fallbuch/server/internal/audit"
 	"fallbuch/server/internal/auth"
 	"fallbuch/server/internal/database"
@@ -90,15 +92,34 @@ func SaveUser(ctx context.Context, tx *database.Tx, id uuid.UUID, input api.User
 		return problem.NotFound("user", id)
 	}
 
-	if !input.Active {
-		err = tx.EndUserSessions(ctx, auth.CodeUserDeactivated, id, uuid.Nil)
-	} else if passwordHash != nil {
-		err = tx.EndUserSessions(ctx, "password_changed", id, uuid.Nil)
-	}
-	if err != nil {
-		return fmt.Errorf("end sessions of user %s: %w", id, err)
+	if err := applyAccountChanges(ctx, tx, stored, row); err != nil {
+		return fmt.Errorf("apply account changes of user %s: %w", id, err)
 	}
 	return audit.Append(ctx, tx, api.EntityUser, id, "save")
+}
+
+// applyAccountChanges ends sessions, pools visits and sends the invitation, as the change requires.
+func applyAccountChanges(ctx context.Context, tx *database.Tx, before queries.User, after queries.UpsertUserParams) error {
+	if !after.Active {
+		if err := tx.EndUserSessions(ctx, auth.CodeUserDeactivated, after.ID, uuid.Nil); err != nil {
+			return err
+		}
+		return assignment.PoolForDeactivatedUser(ctx, tx, after.ID)
+	}
+	if !bytes.Equal(before.PasswordHash, after.PasswordHash) {
+		return auth.RevokeOldCredentials(ctx, tx, after.ID, uuid.Nil)
+	}
+	if before.Active && api.GetValueOr(before.Email, "") == api.GetValueOr(after.Email, "") {
+		return nil
+	}
+	// A code that went to the previous address must stop working.
+	if err := tx.DeletePasswordCode(ctx, after.ID); err != nil {
+		return err
+	}
+	if after.PasswordHash != nil || after.Email == nil {
+		return nil
+	}
+	return auth.EnqueueInvitation(ctx, tx, after.ID)
 }
 
 func mergeUserInput(stored queries.User, input api.UserInput) (queries.UpsertUserParams, error) {

@@ -16,6 +16,7 @@ import (
 	"fallbuch/server/internal/config"
 	"fallbuch/server/internal/database"
 	"fallbuch/server/internal/feed"
+	"fallbuch/server/internal/file"
 	"fallbuch/server/internal/httpapi"
 	"fallbuch/server/internal/jobs"
 	"fallbuch/server/internal/mail"
@@ -61,6 +62,7 @@ func New(dependencies Dependencies) (*App, error) {
 			module.RegisterJobs(registry)
 		}
 	}
+	file.RegisterJobs(registry, file.NewStorage(dependencies.Config))
 	authService, err := auth.NewService(store, dependencies.Config.TokenSigningKey, dependencies.PasswordCost)
 	if err != nil {
 		return nil, err

@@ -65,14 +65,23 @@ func (s *Service) checkCredentials(ctx context.Context, organisationCode, userna
 	if err := s.countAttempt(ctx, attemptKey); err != nil {
 		return queries.User{}, err
 	}
-	account, err := s.store.Queries.GetAccount(ctx, NormaliseName(organisationCode), NormaliseName(username))
-	if err != nil && !database.IsNoRows(err) {
-		return queries.User{}, fmt.Errorf("get account: %w", err)
+	account, err := s.findAccount(ctx, organisationCode, username)
+	if err != nil {
+		return queries.User{}, err
 	}
 	if !s.matchPassword(account.PasswordHash, password) {
 		return queries.User{}, newInvalidCredentialsError()
 	}
 	return account, s.store.Queries.ResetAccountAttempts(ctx, attemptKey)
+}
+
+// findAccount returns the zero User for an unknown account, so that callers treat it like any other.
+func (s *Service) findAccount(ctx context.Context, organisationCode, username string) (queries.User, error) {
+	account, err := s.store.Queries.GetAccount(ctx, NormaliseName(organisationCode), NormaliseName(username))
+	if err != nil && !database.IsNoRows(err) {
+		return queries.User{}, fmt.Errorf("get account: %w", err)
+	}
+	return account, nil
 }
 
 // Refresh rotates refreshToken. The used token stays valid until its successor is used.

@@ -23,6 +23,11 @@ func WithIdempotencyKey(ctx context.Context, key string, requestHash []byte) con
 	return context.WithValue(ctx, idempotencyContextKey{}, idempotentRequest{key: key, hash: requestHash})
 }
 
+// WithoutIdempotencyKey is for a write whose result is a secret, which must not be stored.
+func WithoutIdempotencyKey(ctx context.Context) context.Context {
+	return context.WithValue(ctx, idempotencyContextKey{}, nil)
+}
+
 func runOnce[T any](ctx context.Context, tx *Tx, change func(*Tx) (T, error)) (T, error) {
 	request, hasKey := ctx.Value(idempotencyContextKey{}).(idempotentRequest)
 	if !hasKey {

@@ -48,7 +48,9 @@ func (s *Server) NewHandler() (http.Handler, error) {
 		BaseRouter:       mux,
 		ErrorHandlerFunc: s.writeBindingError,
 		// The last middleware runs first.
-		Middlewares: []api.MiddlewareFunc{s.validateRequests(routes), s.authenticateRequests(routes)},
+		Middlewares: []api.MiddlewareFunc{
+			LimitTransferInactivity(TransferInactivityTimeout), s.validateRequests(routes), s.authenticateRequests(routes),
+		},
 	})
 	return s.logRequests(allowBrowsers(mux)), nil
 }

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"bytes"
+	"crypto/hmac"
 	"crypto/sha256"
 	"errors"
 	"fmt"
@@ -81,13 +82,20 @@ func (s *Server) validateRequests(routes routesByPattern) api.MiddlewareFunc {
 				if len(key) > maxIdempotencyKeyLength {
 					return problem.Invalid("invalid_request", "Idempotency-Key must have at most %d characters", maxIdempotencyKeyLength)
 				}
-				requestHash := sha256.Sum256(slices.Concat([]byte(r.Method+" "+r.URL.RequestURI()+"\n"), body))
-				r = r.WithContext(database.WithIdempotencyKey(r.Context(), key, requestHash[:]))
+				r = r.WithContext(database.WithIdempotencyKey(r.Context(), key, s.hashRequest(r, body)))
 			}
 			next.ServeHTTP(w, r)
 			return nil
 		})
 	}
+}
+
+// hashRequest is keyed because the hash is stored and a body can hold a password.
+func (s *Server) hashRequest(r *http.Request, body []byte) []byte {
+	digest := hmac.New(sha256.New, []byte(s.Config.FileEncryptionKey.Identity.String()))
+	digest.Write([]byte(r.Method + " " + r.URL.RequestURI() + "\n"))
+	digest.Write(body)
+	return digest.Sum(nil)
 }
 
 func hasJSONBody(route *routers.Route) bool {

@@ -48,3 +48,25 @@ WITH ended AS (
     RETURNING org_id, user_id
 )
 SELECT pg_notify('fallbuch_events', json_build_object('orgId', org_id, 'recheckReaderId', user_id)::text) FROM ended;
+
+-- name: ListUserSessions :many
+SELECT * FROM sessions WHERE user_id = @user_id AND end_reason IS NULL AND last_used_at > @used_after
+ORDER BY last_used_at DESC;
+
+-- name: GetAccountByID :one
+SELECT sqlc.embed(users), organisations.code AS organisation_code, organisations.name AS organisation_name
+FROM users JOIN organisations ON organisations.id = users.org_id
+WHERE users.id = @id;
+
+-- name: SetPasswordHash :exec
+UPDATE users SET password_hash = @password_hash WHERE id = @id;
+
+-- name: UpsertPasswordCode :exec
+INSERT INTO password_codes (user_id, code_hash, expires_at) VALUES (@user_id, @code_hash, @expires_at)
+ON CONFLICT (user_id) DO UPDATE SET code_hash = excluded.code_hash, expires_at = excluded.expires_at;
+
+-- name: HasPasswordCode :one
+SELECT EXISTS (SELECT FROM password_codes WHERE user_id = @user_id AND code_hash = @code_hash AND expires_at > @now);
+
+-- name: DeletePasswordCode :exec
+DELETE FROM password_codes WHERE user_id = @user_id;
