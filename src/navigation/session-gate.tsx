@@ -1,9 +1,14 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { CrashBoundary } from '@/components/crash-boundary';
 import { EmptyState } from '@/components/empty-state';
+import { AppLock } from '@/features/account/app-lock';
+import { PasswordResetScreen } from '@/features/account/password-reset-screen';
+import type { SignedOutRoutes } from '@/features/account/routes';
 import { SignInScreen } from '@/features/account/sign-in-screen';
 import { NotificationListener } from '@/features/notifications/notification-listener';
 import { TaskReminders } from '@/features/tasks/task-reminders';
@@ -14,6 +19,8 @@ import { SessionProvider, useSessionManager } from '@/session/session-context';
 
 import { NavigationRoot } from './navigation-root';
 import { RootNavigator } from './root-navigator';
+
+const SignedOutStack = createNativeStackNavigator<SignedOutRoutes>();
 
 export function SessionGate() {
   const { t } = useTranslation();
@@ -43,25 +50,32 @@ export function SessionGate() {
     case 'signedOut':
       return (
         <NavigationRoot>
-          <SignInScreen />
+          <SignedOutStack.Navigator screenOptions={{ headerShown: false }}>
+            <SignedOutStack.Screen name="SignIn" component={SignInScreen} />
+            <SignedOutStack.Screen name="PasswordReset" component={PasswordResetScreen} />
+          </SignedOutStack.Navigator>
         </NavigationRoot>
       );
     case 'signedIn':
-      return <SignedInApp session={state.session} />;
+      return <SignedInApp session={state.session} startsLocked={state.isRestored} />;
   }
 }
 
-function SignedInApp({ session }: { session: Session }) {
+function SignedInApp({ session, startsLocked }: { session: Session; startsLocked: boolean }) {
   useEffect(() => session.sync.start(), [session]);
   return (
     <SessionProvider session={session}>
       <FormatProvider>
-        <NavigationRoot>
-          <RootNavigator />
-          <NotificationListener />
-          <TimerReminder />
-          <TaskReminders />
-        </NavigationRoot>
+        <AppLock startsLocked={startsLocked}>
+          <CrashBoundary>
+            <NavigationRoot>
+              <RootNavigator />
+              <NotificationListener />
+              <TimerReminder />
+              <TaskReminders />
+            </NavigationRoot>
+          </CrashBoundary>
+        </AppLock>
       </FormatProvider>
     </SessionProvider>
   );

@@ -46,7 +46,10 @@ export function createTestDevice(initialNow = TEST_NOW) {
     preferenceStorage: createStorage(),
     vault: createTestVault(),
     network: createTestNetwork(),
-    biometrics: { isAvailable: jest.fn(async () => true), authenticate: jest.fn(async () => true) },
+    biometrics: {
+      isAvailable: jest.fn(async () => true),
+      authenticate: jest.fn(async (): Promise<boolean> => true),
+    },
     hideInAppSwitcher: jest.fn(async () => undefined),
     playHaptic: jest.fn(),
     shareFile: jest.fn(),

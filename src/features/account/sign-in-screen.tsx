@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,46 +12,36 @@ import { Card } from '@/components/card';
 import { Logo } from '@/components/logo';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { FormTextField } from '@/components/text-field';
 import { useAction } from '@/components/use-action';
-import { useDevice } from '@/device/device-context';
 import { getErrorText } from '@/i18n/error-text';
-import { savePreferences, usePreferences } from '@/session/preferences';
+import { usePreferences } from '@/session/preferences';
 import { useSessionManager } from '@/session/session-context';
 import type { SignInInput } from '@/session/session-manager';
 
+import { AccountFields } from './account-fields';
 import { PasswordField } from './password-field';
+import type { SignedOutRoutes } from './routes';
+import { createRequiredText } from './schemas';
+import { useSignIn } from './use-sign-in';
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }: NativeStackScreenProps<SignedOutRoutes, 'SignIn'>) {
   const { t } = useTranslation();
-  const device = useDevice();
-  const manager = useSessionManager();
-  const requiredText = z.string().regex(/\S/, t('common.required'));
-  const { control, handleSubmit, setFocus } = useForm<SignInInput>({
-    resolver: zodResolver(
-      z.object({ organisationCode: requiredText, username: requiredText, password: requiredText }),
-    ),
+  const text = createRequiredText(t);
+  const { control, handleSubmit, setFocus, getValues } = useForm<SignInInput>({
+    resolver: zodResolver(z.object({ organisationCode: text, username: text, password: text })),
     defaultValues: {
       organisationCode: usePreferences.getState().organisationCode,
       username: '',
       password: '',
     },
   });
-  const signIn = useAction(
-    async (input: SignInInput) => {
-      await manager.signIn(input);
-      await savePreferences(device.preferenceStorage, { organisationCode: input.organisationCode });
-    },
-    { showsErrorInPlace: true },
-  );
+  const signIn = useAction(useSignIn(), { showsErrorInPlace: true });
   const submitForm = handleSubmit((input) => signIn.run(input));
-  const identifierProps = {
-    control,
-    autoCapitalize: 'none',
-    autoCorrect: false,
-    returnKeyType: 'next',
-    submitBehavior: 'submit',
-  } as const;
+
+  function openPasswordReset() {
+    const { organisationCode, username } = getValues();
+    navigation.navigate('PasswordReset', { organisationCode, username });
+  }
 
   return (
     <Screen leading="none">
@@ -66,20 +57,9 @@ export function SignInScreen() {
       {!signIn.error && <SessionEndBanner />}
       <Card className="gap-3.5">
         <Text variant="heading">{t('account.signIn')}</Text>
-        <FormTextField
-          {...identifierProps}
-          name="organisationCode"
-          label={t('account.organisationCode')}
-          icon="business-outline"
-          onSubmitEditing={() => setFocus('username')}
-        />
-        <FormTextField
-          {...identifierProps}
-          name="username"
-          label={t('account.username')}
-          icon="person-outline"
-          autoComplete="username"
-          onSubmitEditing={() => setFocus('password')}
+        <AccountFields
+          control={control}
+          onNext={(name) => setFocus(name === 'username' ? 'password' : 'username')}
         />
         <PasswordField
           control={control}
@@ -89,6 +69,13 @@ export function SignInScreen() {
         />
         <ErrorBanner error={signIn.error} />
         <Button label={t('account.signIn')} isLoading={signIn.isRunning} onPress={submitForm} />
+        <Button
+          label={t('account.forgotPassword')}
+          variant="ghost"
+          size="small"
+          onPress={openPasswordReset}
+          className="-my-1.5"
+        />
       </Card>
       <Text variant="caption" color="foreground-muted" className="text-center">
         {t('account.issuedByOrganisation')}

@@ -5,7 +5,11 @@ import { Avatar } from '@/components/avatar';
 import { ListGroup } from '@/components/card';
 import { IconTile, type IconName } from '@/components/icon';
 import { ListItem } from '@/components/list-item';
+import { Pill } from '@/components/pill';
 import { Screen } from '@/components/screen';
+import { useUnreadMessageCount } from '@/features/messages/queries';
+import { useUnreadNoticeCount } from '@/features/notices/queries';
+import { usePool } from '@/features/pool/queries';
 import { joinParts } from '@/i18n/format';
 import { useAccount } from '@/session/session-context';
 import type { Tone } from '@/theme/tokens';
@@ -33,7 +37,10 @@ function MenuItem({ title, icon, tone, badge, onPress }: MenuItemProps) {
 export function MoreScreen() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { user, organisation, isCoordinator } = useAccount();
+  const { user, organisation, isCoordinator, isManager } = useAccount();
+  const unreadMessageCount = useUnreadMessageCount();
+  const unreadNoticeCount = useUnreadNoticeCount();
+  const poolCount = usePool().openItems?.length ?? 0;
   return (
     <Screen title={t('navigation.more')}>
       <ListGroup>
@@ -48,12 +55,14 @@ export function MoreScreen() {
         <MenuItem
           title={t('navigation.messages')}
           icon="chatbubbles-outline"
+          badge={unreadMessageCount > 0 && <Pill tone="danger" label={String(unreadMessageCount)} />}
           tone="primary"
           onPress={() => navigate('Messages')}
         />
         <MenuItem
           title={t('navigation.notices')}
           icon="megaphone-outline"
+          badge={unreadNoticeCount > 0 && <Pill tone="danger" label={String(unreadNoticeCount)} />}
           tone="info"
           onPress={() => navigate('Notices')}
         />
@@ -82,6 +91,9 @@ export function MoreScreen() {
         <MenuItem
           title={t('navigation.pool')}
           icon="swap-horizontal-outline"
+          badge={
+            poolCount > 0 && <Pill tone="info" label={t('navigation.openCount', { count: poolCount })} />
+          }
           tone="info"
           onPress={() => navigate('Pool')}
         />
@@ -95,7 +107,7 @@ export function MoreScreen() {
           title={t('navigation.statements')}
           icon="receipt-outline"
           tone="primary"
-          onPress={() => navigate('Statement')}
+          onPress={() => (isManager ? navigate('StatementOverview') : navigate('Statement'))}
         />
       </ListGroup>
       <ListGroup>

@@ -1,7 +1,7 @@
 import type { ScreenDefinitions } from '@/components/screen-definitions';
 
-export type SyncRoutes = {
-  Sync: undefined;
-};
+import { SyncScreen } from './sync-screen';
 
-export const syncScreens: ScreenDefinitions<SyncRoutes> = {};
+export type SyncRoutes = { Sync: undefined };
+
+export const syncScreens: ScreenDefinitions<SyncRoutes> = { Sync: { component: SyncScreen } };

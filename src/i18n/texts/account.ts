@@ -1,6 +1,9 @@
 export const en = {
   account: {
-    appearance: 'Appearance',
+    annualLeave: 'Vacation days per year',
+    devicesIntroduction: 'Lost a phone? Sign it out here.',
+    keptByOrganisation: 'Your organisation maintains these details.',
+    workingDays: 'Working days',
     changePassword: 'Change password',
     code: 'Code from the email',
     codeSent: 'If this account has an email address, a code is on its way. It is valid for 30 minutes.',
@@ -75,7 +78,10 @@ export const en = {
 
 export const de: typeof en = {
   account: {
-    appearance: 'Darstellung',
+    annualLeave: 'Urlaubstage pro Jahr',
+    devicesIntroduction: 'Telefon verloren? Melden Sie es hier ab.',
+    keptByOrganisation: 'Diese Angaben pflegt Ihr Träger.',
+    workingDays: 'Arbeitstage',
     changePassword: 'Passwort ändern',
     code: 'Code aus der E-Mail',
     codeSent:

@@ -1,5 +1,7 @@
 export const en = {
   sync: {
+    offlineTitle: 'No connection',
+    retry: 'Try again',
     allSentMessage: 'Changes you make without a signal wait here until they are sent.',
     allSentTitle: 'Everything is sent',
     clockMessage:
@@ -56,6 +58,8 @@ export const en = {
 
 export const de: typeof en = {
   sync: {
+    offlineTitle: 'Keine Verbindung',
+    retry: 'Erneut senden',
     allSentMessage: 'Änderungen ohne Empfang warten hier, bis sie gesendet sind.',
     allSentTitle: 'Alles gesendet',
     clockMessage:
@@ -65,7 +69,7 @@ export const de: typeof en = {
     discardMessage:
       'Ihre Eingaben werden von diesem Telefon gelöscht. Das lässt sich nicht rückgängig machen.',
     discardTitle: 'Diese Änderung verwerfen?',
-    lastSynced: 'Zuletzt synchronisiert: {{time}}',
+    lastSynced: 'Zuletzt abgeglichen: {{time}}',
     messageManager: 'Leitung anschreiben',
     offline: 'Offline',
     offlineMessage:
@@ -81,7 +85,7 @@ export const de: typeof en = {
     savedAt: 'Gespeichert: {{time}}',
     sendNow: 'Jetzt senden',
     synced: 'Synchron',
-    title: 'Synchronisierung',
+    title: 'Abgleich',
     uploading: 'Wird hochgeladen',
     waiting: 'Wartet auf Versand',
     entities: {
