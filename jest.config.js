@@ -7,13 +7,14 @@ const packagesWithUntranspiledCode = [
   'nativewind',
   'standard-navigation',
   'jose',
+  '@formatjs',
   'htmlparser2',
   'dom(handler|utils|elementtype|-serializer)',
   'entities',
 ];
 
 const commonConfig = {
-  roots: ['<rootDir>/src', '<rootDir>/dev/tests'],
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },

@@ -2,6 +2,7 @@ import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } fro
 import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { deleteTemporaryMedia } from './media';
 import { deleteSharedFiles } from './sharing';
 import { wrapSqliteDatabase } from './sqlite-connection';
 import type { FileStore, SqlConnection, VaultService } from './types';
@@ -45,9 +46,14 @@ function createFileStore(directory: Directory, key: AESEncryptionKey): FileStore
   };
 }
 
+function deleteUnencryptedCopies(): void {
+  deleteSharedFiles();
+  deleteTemporaryMedia();
+}
+
 export const vault: VaultService = {
   async open(userId, key) {
-    deleteSharedFiles();
+    deleteUnencryptedCopies();
     const directory = getVaultDirectory(userId);
     const fileDirectory = new Directory(directory, 'files');
     fileDirectory.create({ intermediates: true, idempotent: true });
@@ -57,7 +63,7 @@ export const vault: VaultService = {
     };
   },
   async delete(userId) {
-    deleteSharedFiles();
+    deleteUnencryptedCopies();
     const directory = getVaultDirectory(userId);
     if (directory.exists) directory.delete();
   },
