@@ -73,9 +73,11 @@ export async function generateKeys(): Promise<Environment> {
   return parseEnv(await runCommand({}, 'generate-keys')) as Environment;
 }
 
-export function findFreePort(): Promise<number> {
-  return new Promise((resolve) => {
-    const server = createServer().listen(0, '127.0.0.1', () => {
+/** Resolves to any free port, or to `requiredPort` if that one is free. */
+export function findFreePort(requiredPort = 0): Promise<number> {
+  return new Promise((resolve, reject) => {
+    const server = createServer().on('error', reject);
+    server.listen(requiredPort, '127.0.0.1', () => {
       const { port } = server.address() as AddressInfo;
       server.close(() => resolve(port));
     });

@@ -1,4 +1,4 @@
-import { rmSync } from 'node:fs';
+import { appendFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import path from 'node:path';
 
@@ -16,6 +16,7 @@ import {
   workDirectory,
 } from '../../dev/scripts/backend';
 import { exportPreview, previewOutputDirectory } from '../../dev/scripts/expo';
+import { getMailEnvironment, startMailSink } from '../../dev/scripts/mail-sink';
 import { seedDatabase } from '../../dev/seed';
 
 /** Starts the real server on a new database and serves the preview's production build. */
@@ -28,7 +29,12 @@ export default async function setUpEnvironment() {
   const address = `127.0.0.1:${await findFreePort()}`;
   const apiUrl = `http://${address}`;
   const fileDirectory = path.join(workDirectory, `e2e-files-${process.pid}`);
+  const mailPort = await findFreePort();
+  const mailPath = path.join(workDirectory, `e2e-mail-${process.pid}.jsonl`);
+  writeFileSync(mailPath, '');
+  const mailSink = startMailSink(mailPort, (mail) => appendFileSync(mailPath, `${JSON.stringify(mail)}\n`));
   const environment = {
+    ...getMailEnvironment(mailPort),
     ...(await generateKeys()),
     DATABASE_URL: databaseUrl,
     LISTEN_ADDRESS: address,
@@ -45,12 +51,15 @@ export default async function setUpEnvironment() {
   preview.listen(previewPort, '127.0.0.1');
   Object.assign(process.env, {
     E2E_API_URL: apiUrl,
+    E2E_MAIL_PATH: mailPath,
     E2E_DATABASE_URL: databaseUrl,
     E2E_PREVIEW_URL: `http://127.0.0.1:${previewPort}`,
   });
 
   async function tearDownEnvironment() {
     preview.close();
+    mailSink.close();
+    rmSync(mailPath);
     server.kill('SIGKILL');
     await dropDatabase(databaseUrl);
     rmSync(fileDirectory, { recursive: true, force: true });
