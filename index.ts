@@ -1,3 +1,4 @@
+import '@/device/intl-polyfills';
 import './global.css';
 
 import { registerRootComponent } from 'expo';

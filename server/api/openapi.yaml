@@ -126,6 +126,76 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/VacationBalance'}
         default: {$ref: '#/components/responses/Problem'}
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      summary: Mails a single-use code. The answer does not reveal whether the account exists.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PasswordResetInput'}
+      responses:
+        '204': {description: Success.}
+        default: {$ref: '#/components/responses/Problem'}
+  /auth/password-reset/confirm:
+    post:
+      operationId: confirmPasswordReset
+      summary: Sets the password with a mailed code and ends all sessions of the account.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PasswordResetConfirmation'}
+      responses:
+        '204': {description: Success.}
+        default: {$ref: '#/components/responses/Problem'}
+  /auth/password:
+    post:
+      operationId: changePassword
+      summary: Changes the password and ends the other sessions.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PasswordChange'}
+      responses:
+        '204': {description: Success.}
+        default: {$ref: '#/components/responses/Problem'}
+  /auth/unlock:
+    post:
+      operationId: verifyPassword
+      summary: Checks the password of the signed-in user, for the app lock.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PasswordCheck'}
+      responses:
+        '204': {description: Success.}
+        default: {$ref: '#/components/responses/Problem'}
+  /auth/sessions:
+    get:
+      operationId: listSessions
+      summary: Lists the signed-in devices of the caller.
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SessionList'}
+        default: {$ref: '#/components/responses/Problem'}
+  /auth/sessions/{id}/revoke:
+    post:
+      operationId: revokeSession
+      summary: Signs one of the caller's devices out and makes it delete its data.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Success.}
+        default: {$ref: '#/components/responses/Problem'}
   /alerts/{id}/read:
     post:
       operationId: markAlertRead
@@ -915,6 +985,35 @@ paths:
       responses:
         '204': {description: Success.}
         default: {$ref: '#/components/responses/Problem'}
+  /admin/organisation:
+    put:
+      operationId: putOrganisation
+      summary: Replaces the organisation's settings.
+      security: [{apiKey: []}]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/OrganisationInput'}
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Organisation'}
+        default: {$ref: '#/components/responses/Problem'}
+  /admin/api-key/rotate:
+    post:
+      operationId: rotateApiKey
+      summary: Replaces the API key. The old key stops working at once.
+      security: [{apiKey: []}]
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ApiKey'}
+        default: {$ref: '#/components/responses/Problem'}
   /pool:
     get:
       operationId: listPool
@@ -1498,6 +1597,50 @@ components:
         approvedDays: {type: number, format: double}
         requestedDays: {type: number, format: double}
         remainingDays: {type: number, format: double}
+    PasswordResetInput:
+      type: object
+      additionalProperties: false
+      required: [organisationCode, username]
+      properties:
+        organisationCode: {$ref: '#/components/schemas/Identifier'}
+        username: {$ref: '#/components/schemas/Identifier'}
+    PasswordResetConfirmation:
+      type: object
+      additionalProperties: false
+      required: [organisationCode, username, code, newPassword]
+      properties:
+        organisationCode: {$ref: '#/components/schemas/Identifier'}
+        username: {$ref: '#/components/schemas/Identifier'}
+        code: {$ref: '#/components/schemas/Identifier'}
+        newPassword: {$ref: '#/components/schemas/Password'}
+    PasswordChange:
+      type: object
+      additionalProperties: false
+      required: [currentPassword, newPassword]
+      properties:
+        currentPassword: {$ref: '#/components/schemas/Password'}
+        newPassword: {$ref: '#/components/schemas/Password'}
+    PasswordCheck:
+      type: object
+      additionalProperties: false
+      required: [password]
+      properties:
+        password: {$ref: '#/components/schemas/Password'}
+    Session:
+      type: object
+      required: [id, deviceName, createdAt, lastUsedAt, current]
+      properties:
+        id: {$ref: '#/components/schemas/Id'}
+        deviceName: {type: string}
+        createdAt: {$ref: '#/components/schemas/Timestamp'}
+        lastUsedAt: {$ref: '#/components/schemas/Timestamp'}
+        current: {type: boolean}
+    SessionList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Session'}}
+        nextCursor: {$ref: '#/components/schemas/NextCursor'}
     AlertKind: {type: string, enum: [absence_decided, absence_requested, assignment_assigned, booking_cancelled, concern_raised, cover_requested, pool_starting_soon, statement_due, statement_reopened, task_assigned]}
     Alert:
       type: object
