@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import type { Client } from '@/api/schema';
+import { Avatar } from '@/components/avatar';
+import { ListGroup } from '@/components/card';
+import { IconTile } from '@/components/icon';
+import { DetailRow, ListItem } from '@/components/list-item';
+import { Pill } from '@/components/pill';
+import { useContentBottomPadding } from '@/components/screen';
+import { SectionHeader } from '@/components/section-header';
+import { SyncRefreshControl } from '@/components/sync-refresh-control';
+import { Text } from '@/components/text';
+import { useFormat } from '@/i18n/use-format';
+import { useUserName } from '@/session/users';
+
+import { getClientAddress } from './contact-links';
+import { useExternalApps } from './use-external-apps';
+
+export function MasterDataTab({ client, header }: { client: Client; header: ReactElement }) {
+  const { t } = useTranslation();
+  const { formatDay } = useFormat();
+  const getUserName = useUserName();
+  const { openMaps } = useExternalApps();
+  const paddingBottom = useContentBottomPadding();
+  const address = getClientAddress(client);
+  const details = [
+    { label: t('clients.birthDate'), value: formatDay(client.birthDate, 'long') },
+    { label: t('clients.custody'), value: client.custody },
+    { label: t('clients.language'), value: client.language },
+    { label: t('clients.fileNumber'), value: client.fileNumber },
+    { label: t('clients.status'), value: t(client.status === 'active' ? 'clients.statusActive' : 'clients.closed') },
+  ].filter(({ value }) => value);
+
+  return (
+    <ScrollView refreshControl={<SyncRefreshControl />}>
+      <View className="gap-3 px-4" style={{ paddingBottom }}>
+        {header}
+        <ListGroup>
+          {!!address && (
+            <ListItem
+              title={address}
+              subtitle={t('clients.openMaps')}
+              leading={<IconTile icon="location-outline" />}
+              onPress={() => openMaps(address)}
+            />
+          )}
+          {details.map((detail) => (
+            <DetailRow key={detail.label} {...detail} />
+          ))}
+        </ListGroup>
+        <Text variant="caption" color="foreground-muted" className="px-0.5">
+          {t('clients.masterDataHint')}
+        </Text>
+        <SectionHeader title={t('clients.assignedStaff')} />
+        <ListGroup>
+          {client.assignedUserIds.length === 0 && <ListItem title={t('clients.noStaff')} />}
+          {client.assignedUserIds.map((userId) => (
+            <ListItem
+              key={userId}
+              title={getUserName(userId)}
+              leading={<Avatar name={getUserName(userId)} size={36} />}
+              trailing={!client.permanentUserIds.includes(userId) && <Pill tone="info" label={t('clients.cover')} />}
+            />
+          ))}
+        </ListGroup>
+      </View>
+    </ScrollView>
+  );
+}
