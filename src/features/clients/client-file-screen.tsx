@@ -24,6 +24,8 @@ import { useUnassignedClientFile } from './use-unassigned-client-file';
 
 const TABS = ['masterData', 'contacts', 'files'] as const;
 
+type Tab = (typeof TABS)[number];
+
 export function ClientFileScreen({ route }: RouteProps<'ClientFile'>) {
   const { t } = useTranslation();
   const query = useRecord('client', route.params.id);
@@ -37,7 +39,7 @@ export function ClientFileScreen({ route }: RouteProps<'ClientFile'>) {
 
 function ClientFile({ client }: { client: Client }) {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('masterData');
+  const [tab, setTab] = useState<Tab>('masterData');
   const [openSheet, setOpenSheet] = useState<'call' | 'actions'>();
   const closeSheet = () => setOpenSheet(undefined);
   const remoteFile = useUnassignedClientFile(client);
@@ -45,7 +47,7 @@ function ClientFile({ client }: { client: Client }) {
   const header = (
     <View className="gap-3">
       <ClientSummary client={client} />
-      <SegmentedControl
+      <SegmentedControl<Tab>
         options={TABS.map((value) => ({ value, label: t(`clients.${value}`) }))}
         value={tab}
         onChange={setTab}
@@ -58,10 +60,14 @@ function ClientFile({ client }: { client: Client }) {
   const actions = (
     <>
       <IconButton icon="call-outline" label={t('clients.call')} onPress={() => setOpenSheet('call')} />
-      <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={() => setOpenSheet('actions')} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('common.moreActions')}
+        onPress={() => setOpenSheet('actions')}
+      />
     </>
   );
-  const tabProps = { client, header, isIncomplete: remoteFile.isLoading || remoteFile.isError };
+  const tabProps = { client, header, isFetching: remoteFile.isLoading };
 
   return (
     <Screen actions={actions} footer={<ClientFileFooter client={client} />} layout="fill">

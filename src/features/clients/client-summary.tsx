@@ -31,7 +31,11 @@ export function ClientSummary({ client }: { client: Client }) {
             {name}
           </Text>
           <Text variant="caption" color="foreground-muted">
-            {joinParts(client.fileNumber, t('clients.age', { count: getAge(client.birthDate, today) }), legalBasis)}
+            {joinParts(
+              client.fileNumber,
+              t('clients.age', { count: getAge(client.birthDate, today) }),
+              legalBasis,
+            )}
           </Text>
         </View>
       </View>
@@ -49,7 +53,9 @@ export function ClientSummary({ client }: { client: Client }) {
         <Banner
           tone="info"
           icon="swap-horizontal"
-          title={t('clients.accessExpires', { date: formatDay(getDay(client.accessExpiresAt, timeZone), 'long') })}
+          title={t('clients.accessExpires', {
+            date: formatDay(getDay(client.accessExpiresAt, timeZone), 'long'),
+          })}
         />
       )}
     </>

@@ -10,6 +10,7 @@ import { ListItem } from '@/components/list-item';
 import { QueryFallback } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { SearchField } from '@/components/text-field';
+import { QuotaIndicator } from '@/features/quotas/quota-indicator';
 import { SyncPill } from '@/features/sync/sync-pill';
 import { joinParts } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
@@ -117,6 +118,7 @@ function ClientRow({ client }: { client: ListedClient }) {
         client.status === 'closed' && t('clients.closed'),
       )}
       leading={<Avatar name={client.name} />}
+      trailing={<QuotaIndicator clientId={client.id} />}
       onPress={() => navigate('ClientFile', { id: client.id })}
     />
   );

@@ -22,7 +22,13 @@ import type { Rejection } from '@/sync/types';
 import { createContactSchema, MAX_EMAIL_LENGTH, MAX_PHONE_LENGTH, type ContactValues } from './contact-form';
 import { deleteContact, saveContact } from './contact-mutations';
 
-const RELATION_KEYS = ['relationMother', 'relationFather', 'relationGuardian', 'relationOffice', 'relationSchool'] as const;
+const RELATION_KEYS = [
+  'relationMother',
+  'relationFather',
+  'relationGuardian',
+  'relationOffice',
+  'relationSchool',
+] as const;
 
 interface EditorStart {
   contact: Contact;
@@ -38,7 +44,16 @@ export function ContactEditorScreen({ route: { params } }: RouteProps<'ContactEd
   // Fixed once, so that a sync neither replaces the input nor advances the revision that it is based on.
   const [start, setStart] = useState<EditorStart | undefined>(() =>
     params.clientId && !params.id
-      ? { contact: { id: device.generateId(), clientId: params.clientId, name: '', relation: '', revision: 0 }, isNew: true }
+      ? {
+          contact: {
+            id: device.generateId(),
+            clientId: params.clientId,
+            name: '',
+            relation: '',
+            revision: 0,
+          },
+          isNew: true,
+        }
       : undefined,
   );
   const isCurrent = !cached.isFetching && !rejected.isFetching;
@@ -76,8 +91,12 @@ function ContactForm({ contact, isNew, rejection }: EditorStart) {
     { showsErrorInPlace: true },
   );
   const deletion = useAction(async () => {
-    const question = { title: t('clients.deleteContactTitle', { name }), message: t('clients.deleteContactMessage') };
-    if (!(await confirm({ ...question, confirmLabel: t('clients.deleteContact'), isDestructive: true }))) return;
+    const question = {
+      title: t('clients.deleteContactTitle', { name }),
+      message: t('clients.deleteContactMessage'),
+    };
+    if (!(await confirm({ ...question, confirmLabel: t('clients.deleteContact'), isDestructive: true })))
+      return;
     await deleteContact(session, id, !!rejection);
     close();
     showToast({ message: t('clients.contactDeleted') });
@@ -87,19 +106,61 @@ function ContactForm({ contact, isNew, rejection }: EditorStart) {
     <Screen
       title={t(isNew ? 'clients.addContact' : 'clients.editContact')}
       leading="close"
-      actions={!isNew && <IconButton icon="trash-outline" label={t('clients.deleteContact')} onPress={deletion.run} />}
-      footer={<Button label={t('common.save')} isLoading={saving.isRunning} onPress={handleSubmit(saving.run)} className="flex-1" />}
+      actions={
+        !isNew && (
+          <IconButton icon="trash-outline" label={t('clients.deleteContact')} onPress={deletion.run} />
+        )
+      }
+      footer={
+        <Button
+          label={t('common.save')}
+          isLoading={saving.isRunning}
+          onPress={handleSubmit(saving.run)}
+          className="flex-1"
+        />
+      }
     >
       <ErrorBanner error={saving.error ?? rejection} />
-      <FormTextField control={control} name="name" label={t('clients.name')} icon="person-outline" autoCapitalize="words" autoComplete="off" autoFocus={isNew} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('clients.name')}
+        icon="person-outline"
+        autoCapitalize="words"
+        autoComplete="off"
+        autoFocus={isNew}
+      />
       <FormTextField control={control} name="relation" label={t('clients.relation')} icon="people-outline" />
       <ChipRow>
         {RELATION_KEYS.map((key) => t(`clients.${key}`)).map((label) => (
-          <Chip key={label} label={label} isSelected={label === typedRelation} onPress={() => setValue('relation', label, { shouldDirty: true })} />
+          <Chip
+            key={label}
+            label={label}
+            isSelected={label === typedRelation}
+            onPress={() => setValue('relation', label, { shouldDirty: true })}
+          />
         ))}
       </ChipRow>
-      <FormTextField control={control} name="phone" label={t('clients.phone')} icon="call-outline" inputMode="tel" autoComplete="off" maxLength={MAX_PHONE_LENGTH} />
-      <FormTextField control={control} name="email" label={t('clients.email')} icon="mail-outline" inputMode="email" autoCapitalize="none" autoComplete="off" autoCorrect={false} maxLength={MAX_EMAIL_LENGTH} />
+      <FormTextField
+        control={control}
+        name="phone"
+        label={t('clients.phone')}
+        icon="call-outline"
+        inputMode="tel"
+        autoComplete="off"
+        maxLength={MAX_PHONE_LENGTH}
+      />
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('clients.email')}
+        icon="mail-outline"
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        maxLength={MAX_EMAIL_LENGTH}
+      />
     </Screen>
   );
 }

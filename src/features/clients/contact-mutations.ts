@@ -11,5 +11,7 @@ export function saveContact(session: Session, contact: Contact, replacesRejected
 export async function deleteContact(session: Session, id: string, isRejected: boolean): Promise<void> {
   // A rejected edit would hold the deletion back.
   if (isRejected) await discardUnsentRecord(session, id);
-  await saveChanges(session, [{ entity: 'contact', id, record: null, request: { method: 'DELETE', path: `/contacts/${id}` } }]);
+  await saveChanges(session, [
+    { entity: 'contact', id, record: null, request: { method: 'DELETE', path: `/contacts/${id}` } },
+  ]);
 }

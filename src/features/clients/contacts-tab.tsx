@@ -22,19 +22,28 @@ import { useExternalApps } from './use-external-apps';
 export interface ClientTabProps {
   client: Client;
   header: ReactElement;
-  /** The server may have records that the phone lacks, so an empty list says nothing. */
-  isIncomplete: boolean;
+  /** The records of an unassigned client are on their way, so an empty list says nothing yet. */
+  isFetching: boolean;
 }
 
-export function ContactsTab({ client, header, isIncomplete }: ClientTabProps) {
+export function ContactsTab({ client, header, isFetching }: ClientTabProps) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const query = useContacts(client.id);
-  const addContact = { label: t('clients.addContact'), onPress: () => navigate('ContactEditor', { clientId: client.id }) };
+  const addContact = {
+    label: t('clients.addContact'),
+    onPress: () => navigate('ContactEditor', { clientId: client.id }),
+  };
   const sections = [
     {
       key: 'contacts',
-      header: <SectionHeader variant="overline" title={t('clients.contacts')} trailing={<LinkButton {...addContact} />} />,
+      header: (
+        <SectionHeader
+          variant="overline"
+          title={t('clients.contacts')}
+          trailing={<LinkButton {...addContact} />}
+        />
+      ),
       items: query.data ?? [],
     },
   ];
@@ -45,7 +54,7 @@ export function ContactsTab({ client, header, isIncomplete }: ClientTabProps) {
       renderItem={(contact) => <ContactRow contact={contact} />}
       empty={
         <QueryFallback query={query}>
-          {isIncomplete ? (
+          {isFetching ? (
             <ListSkeleton rowCount={2} />
           ) : (
             <EmptyState
@@ -84,10 +93,20 @@ function ContactRow({ contact }: { contact: Cached<'contact'> }) {
       {!!(phone || email) && (
         <View className="-mt-3 pb-1.5 pl-[70px] pr-4">
           {!!phone && (
-            <ContactLink icon="call-outline" text={phone} label={t('clients.callContact', { name, phone })} onPress={callPhone} />
+            <ContactLink
+              icon="call-outline"
+              text={phone}
+              label={t('clients.callContact', { name, phone })}
+              onPress={callPhone}
+            />
           )}
           {!!email && (
-            <ContactLink icon="mail-outline" text={email} label={t('clients.mailContact', { name, email })} onPress={writeMail} />
+            <ContactLink
+              icon="mail-outline"
+              text={email}
+              label={t('clients.mailContact', { name, email })}
+              onPress={writeMail}
+            />
           )}
         </View>
       )}
@@ -95,9 +114,24 @@ function ContactRow({ contact }: { contact: Cached<'contact'> }) {
   );
 }
 
-function ContactLink({ icon, text, label, onPress }: { icon: IconName; text: string; label: string; onPress(text: string): void }) {
+function ContactLink({
+  icon,
+  text,
+  label,
+  onPress,
+}: {
+  icon: IconName;
+  text: string;
+  label: string;
+  onPress(text: string): void;
+}) {
   return (
-    <Pressable role="button" aria-label={label} onPress={() => onPress(text)} className="min-h-11 flex-row items-center gap-2.5 active:opacity-60">
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress(text)}
+      className="min-h-11 flex-row items-center gap-2.5 active:opacity-60"
+    >
       <Icon name={icon} size={18} color="primary" />
       <Text color="primary" className="flex-1">
         {text}

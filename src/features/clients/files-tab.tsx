@@ -19,7 +19,7 @@ import { useAccount } from '@/session/session-context';
 import { getClientName } from './client-name';
 import type { ClientTabProps } from './contacts-tab';
 
-export function FilesTab({ client, header, isIncomplete }: ClientTabProps) {
+export function FilesTab({ client, header, isFetching }: ClientTabProps) {
   const { t } = useTranslation();
   const query = useFiles({ clientId: client.id });
   const [pickedFiles, setPickedFiles] = useState<PreparedFile[]>();
@@ -27,7 +27,10 @@ export function FilesTab({ client, header, isIncomplete }: ClientTabProps) {
 
   const files = query.data ?? [];
   const ownFiles = files.filter((file) => !file.docId);
-  const addFile = { label: t(picker.isPreparing ? 'files.preparing' : 'files.addFile'), onPress: picker.openSources };
+  const addFile = {
+    label: t(picker.isPreparing ? 'files.preparing' : 'files.addFile'),
+    onPress: picker.openSources,
+  };
   const addButton = <LinkButton {...addFile} />;
   const sections = [
     {
@@ -37,7 +40,13 @@ export function FilesTab({ client, header, isIncomplete }: ClientTabProps) {
     },
     {
       key: 'attachments',
-      header: <SectionHeader variant="overline" title={t('files.attachmentsSection')} trailing={ownFiles.length === 0 && addButton} />,
+      header: (
+        <SectionHeader
+          variant="overline"
+          title={t('files.attachmentsSection')}
+          trailing={ownFiles.length === 0 && addButton}
+        />
+      ),
       items: files.filter((file) => file.docId),
     },
   ];
@@ -51,7 +60,7 @@ export function FilesTab({ client, header, isIncomplete }: ClientTabProps) {
         renderItem={(file) => <ClientFileRow file={file} />}
         empty={
           <QueryFallback query={query}>
-            {isIncomplete ? (
+            {isFetching ? (
               <ListSkeleton rowCount={2} />
             ) : (
               <EmptyState

@@ -12,6 +12,7 @@ import { useContentBottomPadding } from '@/components/screen';
 import { SectionHeader } from '@/components/section-header';
 import { SyncRefreshControl } from '@/components/sync-refresh-control';
 import { Text } from '@/components/text';
+import { ClientTasks } from '@/features/tasks/client-tasks';
 import { useFormat } from '@/i18n/use-format';
 import { useUserName } from '@/session/users';
 
@@ -30,7 +31,10 @@ export function MasterDataTab({ client, header }: { client: Client; header: Reac
     { label: t('clients.custody'), value: client.custody },
     { label: t('clients.language'), value: client.language },
     { label: t('clients.fileNumber'), value: client.fileNumber },
-    { label: t('clients.status'), value: t(client.status === 'active' ? 'clients.statusActive' : 'clients.closed') },
+    {
+      label: t('clients.status'),
+      value: t(client.status === 'active' ? 'clients.statusActive' : 'clients.closed'),
+    },
   ].filter(({ value }) => value);
 
   return (
@@ -53,6 +57,7 @@ export function MasterDataTab({ client, header }: { client: Client; header: Reac
         <Text variant="caption" color="foreground-muted" className="px-0.5">
           {t('clients.masterDataHint')}
         </Text>
+        <ClientTasks clientId={client.id} />
         <SectionHeader title={t('clients.assignedStaff')} />
         <ListGroup>
           {client.assignedUserIds.length === 0 && <ListItem title={t('clients.noStaff')} />}
@@ -61,7 +66,9 @@ export function MasterDataTab({ client, header }: { client: Client; header: Reac
               key={userId}
               title={getUserName(userId)}
               leading={<Avatar name={getUserName(userId)} size={36} />}
-              trailing={!client.permanentUserIds.includes(userId) && <Pill tone="info" label={t('clients.cover')} />}
+              trailing={
+                !client.permanentUserIds.includes(userId) && <Pill tone="info" label={t('clients.cover')} />
+              }
             />
           ))}
         </ListGroup>

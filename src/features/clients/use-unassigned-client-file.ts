@@ -34,7 +34,9 @@ async function replaceRecords<E extends 'contact' | 'file_asset'>(
 }
 
 async function fetchContactsAndFiles(session: Session, id: string): Promise<null> {
-  const getOptions = (cursor: string | undefined) => ({ params: { path: { id }, query: { cursor, limit: PAGE_SIZE } } });
+  const getOptions = (cursor: string | undefined) => ({
+    params: { path: { id }, query: { cursor, limit: PAGE_SIZE } },
+  });
   const [contacts, files] = await Promise.all([
     fetchAllPages((cursor) => getData(session.api.GET('/clients/{id}/contacts', getOptions(cursor)))),
     fetchAllPages((cursor) => getData(session.api.GET('/clients/{id}/files', getOptions(cursor)))),

@@ -41,7 +41,10 @@ export function DownloadBanner({ files }: { files: ListedFile[] }) {
       icon="cloud-download-outline"
       title={t('files.downloadTitle', { count: missingFiles.length })}
       message={t('files.downloadMessage', { size })}
-      action={{ label: t(download.isRunning ? 'files.downloading' : 'files.download'), onPress: download.run }}
+      action={{
+        label: t(download.isRunning ? 'files.downloading' : 'files.download'),
+        onPress: download.run,
+      }}
     />
   );
 }

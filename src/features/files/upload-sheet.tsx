@@ -45,7 +45,14 @@ export function UploadSheet({ title, files, parent, onClose }: UploadSheetProps)
   // A photo that was just taken exists nowhere else.
   const discarding = useAction(async () => {
     const labels = { confirmLabel: t('common.discard'), cancelLabel: t('common.keepEditing') };
-    if (!(await confirm({ title: t('files.discardTitle', { count: files.length }), ...labels, isDestructive: true }))) return;
+    if (
+      !(await confirm({
+        title: t('files.discardTitle', { count: files.length }),
+        ...labels,
+        isDestructive: true,
+      }))
+    )
+      return;
     onClose();
     for (const file of files) await discardAttachment(session, file.id);
   });
@@ -54,7 +61,15 @@ export function UploadSheet({ title, files, parent, onClose }: UploadSheetProps)
     <Sheet
       title={title}
       onClose={discarding.run}
-      footer={<Button label={t('files.upload')} icon="cloud-upload-outline" isLoading={upload.isRunning} onPress={upload.run} className="flex-1" />}
+      footer={
+        <Button
+          label={t('files.upload')}
+          icon="cloud-upload-outline"
+          isLoading={upload.isRunning}
+          onPress={upload.run}
+          className="flex-1"
+        />
+      }
     >
       <ErrorBanner error={upload.error} />
       {files.map((file) => (
