@@ -61,7 +61,12 @@ func NewServer(t testing.TB) *Server {
 
 // StartSecondInstance starts another server on the same database, files and clock.
 func (s *Server) StartSecondInstance() *Server {
-	return startServer(s.T, s.now, s.Config)
+	return s.StartInstance(s.Config)
+}
+
+// StartInstance starts another server with other settings and the same clock.
+func (s *Server) StartInstance(settings config.Config) *Server {
+	return startServer(s.T, s.now, settings)
 }
 
 func startServer(t testing.TB, now *atomic.Pointer[time.Time], settings config.Config) *Server {
