@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-query';
+import { QueryClient, QueryClientProvider, useQuery, type Query } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
@@ -61,6 +61,16 @@ export function createQueryClient(gcTime?: number): QueryClient {
   });
 }
 
+async function refreshQueries(queryClient: QueryClient, changedTopics: Set<Topic>): Promise<void> {
+  const isAffected = (query: Query) =>
+    ((query.meta?.topics ?? []) as Topic[]).some((topic) => changedTopics.has(topic));
+  // A form that opens later would otherwise take its first values from the outdated result.
+  queryClient.removeQueries({ predicate: (query) => isAffected(query) && query.getObserversCount() === 0 });
+  // A first load that is still running would otherwise finish with the data from before the change.
+  await queryClient.cancelQueries({ predicate: isAffected });
+  await queryClient.invalidateQueries({ predicate: isAffected });
+}
+
 interface SessionProviderProps {
   session: Session;
   queryClient?: QueryClient;
@@ -71,16 +81,7 @@ interface SessionProviderProps {
 export function SessionProvider({ session, queryClient: givenClient, children }: SessionProviderProps) {
   const [queryClient] = useState(() => givenClient ?? createQueryClient());
   useEffect(
-    () =>
-      session.database.subscribe((changedTopics) => {
-        const queries = queryClient.getQueryCache().findAll({
-          predicate: (query) =>
-            (query.meta?.topics as Topic[] | undefined)?.some((topic) => changedTopics.has(topic)) ?? false,
-        });
-        const filters = { predicate: (query: object) => queries.some((changed) => changed === query) };
-        // A first load that is still running would otherwise finish with the data from before the change.
-        void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
-      }),
+    () => session.database.subscribe((changedTopics) => void refreshQueries(queryClient, changedTopics)),
     [session, queryClient],
   );
   return (
