@@ -37,15 +37,13 @@ export function useCaseworkItems(unbookedItems: AgendaItem[]): ItemsByKind {
 
   const openClient = (id: string) => () => navigate('ClientFile', { id });
   return {
-    undocumented: [...undocumentedEntries]
-      .reverse()
-      .flatMap((entry) =>
-        buildClientItem(entry.clientId, {
-          id: entry.id,
-          detail: formatDateTime(entry.start),
-          open: () => openDocumentation(entry),
-        }),
-      ),
+    undocumented: [...undocumentedEntries].reverse().flatMap((entry) =>
+      buildClientItem(entry.clientId, {
+        id: entry.id,
+        detail: formatDateTime(entry.start),
+        open: () => openDocumentation(entry),
+      }),
+    ),
     unbooked: unbookedItems.flatMap(({ id, clientId, start, end }) =>
       buildClientItem(clientId, {
         id,

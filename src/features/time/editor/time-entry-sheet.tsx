@@ -64,7 +64,7 @@ export function TimeEntrySheet({ draft: { mode, entry: original, replacesRejecte
         <IconButton
           icon="trash-outline"
           variant="danger"
-          label={t('common.delete')}
+          label={t('time.form.delete')}
           onPress={remove.run}
           className="self-center"
         />
