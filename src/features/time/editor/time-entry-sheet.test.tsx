@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import type { TimeEntry } from '@/api/schema';
 import { listRecords } from '@/database/read-records';
@@ -22,7 +22,7 @@ async function renderEditor(entry: TimeEntry, options: TestSessionOptions) {
 }
 
 async function pressWhenEnabled(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 // The sheet is the only screen here, so there is none to go back to.
