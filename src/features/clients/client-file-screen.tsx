@@ -10,6 +10,7 @@ import { QueryFallback } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import type { RouteProps } from '@/components/screen-definitions';
 import { SegmentedControl } from '@/components/segmented-control';
+import { HistoryList } from '@/features/documentation/history/history-list';
 import { StartTimerButton } from '@/features/time/start-timer-button';
 import { useFormat } from '@/i18n/use-format';
 import { useRecord } from '@/session/queries';
@@ -22,7 +23,7 @@ import { FilesTab } from './files-tab';
 import { MasterDataTab } from './master-data-tab';
 import { useUnassignedClientFile } from './use-unassigned-client-file';
 
-const TABS = ['masterData', 'contacts', 'files'] as const;
+const TABS = ['masterData', 'contacts', 'files', 'history'] as const;
 
 type Tab = (typeof TABS)[number];
 
@@ -39,7 +40,7 @@ export function ClientFileScreen({ route }: RouteProps<'ClientFile'>) {
 
 function ClientFile({ client }: { client: Client }) {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<Tab>('masterData');
+  const [tab, setTab] = useState<Tab>('history');
   const [openSheet, setOpenSheet] = useState<'call' | 'actions'>();
   const closeSheet = () => setOpenSheet(undefined);
   const remoteFile = useUnassignedClientFile(client);
@@ -74,6 +75,7 @@ function ClientFile({ client }: { client: Client }) {
       {tab === 'masterData' && <MasterDataTab client={client} header={header} />}
       {tab === 'contacts' && <ContactsTab {...tabProps} />}
       {tab === 'files' && <FilesTab {...tabProps} />}
+      {tab === 'history' && <HistoryList clientId={client.id} header={header} />}
       {openSheet === 'call' && <CallSheet client={client} onClose={closeSheet} />}
       {openSheet === 'actions' && <ClientActionsSheet client={client} onClose={closeSheet} />}
     </Screen>

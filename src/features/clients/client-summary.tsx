@@ -5,6 +5,7 @@ import type { Client } from '@/api/schema';
 import { Avatar } from '@/components/avatar';
 import { Banner } from '@/components/banner';
 import { Text } from '@/components/text';
+import { ConcernBanner } from '@/features/documentation/concern-banner';
 import { useCurrentUsage } from '@/features/quotas/queries';
 import { QuotaCard } from '@/features/quotas/quota-card';
 import { joinParts } from '@/i18n/format';
@@ -47,6 +48,7 @@ export function ClientSummary({ client }: { client: Client }) {
           message={t('clients.closedMessage')}
         />
       )}
+      <ConcernBanner clientId={client.id} />
       <QuotaCard clientId={client.id} />
       <SafetyNote client={client} />
       {client.accessExpiresAt && (
