@@ -42,7 +42,7 @@ describe('pullChanges', () => {
 
   it("keeps only the user's own time entries of a purged client", async () => {
     const entries = [TEST_USER_ID, 'colleague'].map((userId) =>
-      buildTimeEntry('01-14 09:00', '01-14 10:00', { clientId: client.id, userId }),
+      buildTimeEntry('01-14 09:00', '01-14 10:00', { id: userId + '-entry', clientId: client.id, userId }),
     );
     const session = await createTestSession({ records: { time_entry: entries } });
 

@@ -6,6 +6,8 @@ import (
 	"crypto/rand"
 	"log/slog"
 	"net/http/httptest"
+	"os"
+	"path/filepath"
 	"slices"
 	"sync"
 	"sync/atomic"
@@ -39,6 +41,7 @@ type Server struct {
 	App    *app.App
 
 	now          *atomic.Pointer[time.Time]
+	logPath      string
 	listenOnce   sync.Once
 	mailMutex    sync.Mutex
 	sentMessages []mail.Message
@@ -77,13 +80,32 @@ func startServer(t testing.TB, now *atomic.Pointer[time.Time], settings config.C
 	t.Cleanup(server.Store.Close)
 	server.App, err = app.New(app.Dependencies{
 		Config: settings, Store: server.Store, SendMail: server.recordMail, PasswordCost: bcrypt.MinCost,
-		Logger: slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Logger: slog.New(slog.NewMultiHandler(
+			slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}),
+			slog.NewTextHandler(server.createLogFile(), nil),
+		)),
 	})
 	require.NoError(t, err)
 	httpServer := httptest.NewServer(server.App.Handler)
 	t.Cleanup(httpServer.Close)
 	server.URL = httpServer.URL
 	return server
+}
+
+func (s *Server) createLogFile() *os.File {
+	s.logPath = filepath.Join(s.T.TempDir(), "server.log")
+	logFile, err := os.Create(s.logPath)
+	require.NoError(s.T, err)
+	s.T.Cleanup(func() { _ = logFile.Close() })
+	return logFile
+}
+
+// ReadLog returns everything that the server has logged.
+func (s *Server) ReadLog() string {
+	s.T.Helper()
+	log, err := os.ReadFile(s.logPath)
+	require.NoError(s.T, err)
+	return string(log)
 }
 
 // SetNow moves the server's clock.

@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 	"sync"
 	"time"
 
@@ -14,6 +15,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 
 	"fallbuch/server/internal/database/queries"
 )
@@ -42,7 +44,7 @@ func Open(ctx context.Context, databaseURL string, clock func() time.Time) (*Sto
 	config.MaxConns = max(config.MaxConns, minPoolSize)
 	// JIT compilation takes longer than any query that the server runs.
 	config.ConnConfig.RuntimeParams["jit"] = "off"
-	config.AfterConnect = scanTimestampsAsUTC
+	config.AfterConnect = registerTypes
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)
@@ -55,14 +57,18 @@ func Open(ctx context.Context, databaseURL string, clock func() time.Time) (*Sto
 	return &Store{Pool: pool, Queries: queries.New(pool), Jobs: jobs, clock: clock}, nil
 }
 
-func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {
+// registerTypes scans timestamps as UTC, and converts ids without the detour through text.
+func registerTypes(_ context.Context, connection *pgx.Conn) error {
+	types := connection.TypeMap()
+	types.TryWrapEncodePlanFuncs = slices.Insert(types.TryWrapEncodePlanFuncs, 0, pgxuuid.TryWrapUUIDEncodePlan)
+	types.TryWrapScanPlanFuncs = slices.Insert(types.TryWrapScanPlanFuncs, 0, pgxuuid.TryWrapUUIDScanPlan)
 	timestamp := &pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	}
-	connection.TypeMap().RegisterType(timestamp)
-	connection.TypeMap().RegisterType(&pgtype.Type{
+	types.RegisterType(timestamp)
+	types.RegisterType(&pgtype.Type{
 		Name:  "_timestamptz",
 		OID:   pgtype.TimestamptzArrayOID,
 		Codec: &pgtype.ArrayCodec{ElementType: timestamp},
