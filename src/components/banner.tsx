@@ -9,7 +9,7 @@ import { joinClasses, toneBackgroundClasses } from './class-names';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
-interface BannerProps {
+export interface BannerProps {
   title: string;
   message?: string;
   tone?: Tone;

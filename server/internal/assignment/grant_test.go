@@ -155,3 +155,12 @@ func TestUnassigningUser_PoolsOnlyFutureAssignmentsForThatClient(t *testing.T) {
 	assert.Equal(t, []uuid.UUID{team.visit.ID}, listIDs(team.colleague.ListPool()))
 	assert.Nil(t, team.owner.GetAssignment(team.visit.ID).ClientID)
 }
+
+func TestDeactivatingUser_PoolsFutureAssignments(t *testing.T) {
+	t.Parallel()
+	team := newTeam(t)
+
+	team.UpdateUser(team.owner, func(input *api.UserInput) { input.Active = false })
+
+	assert.Equal(t, []uuid.UUID{team.visit.ID}, listIDs(team.colleague.ListPool()))
+}

@@ -54,14 +54,15 @@ func PutFromPlatform(
 	})
 }
 
-// Cancel also succeeds for an assignment that is already cancelled.
+// Cancel also succeeds for an assignment that is already cancelled. A releaser who still reads the
+// client can cancel what nobody has taken.
 func Cancel(ctx context.Context, store *database.Store, actor access.Actor, id uuid.UUID) (api.Assignment, error) {
 	return writeAssignment(ctx, store, actor, id, func(tx *database.Tx) error {
 		row, err := getReadableRow(ctx, tx, id)
 		if err != nil {
 			return err
 		}
-		if err := requireOwnerOrCoordinator(tx, row); err != nil || row.Status == statusCancelled {
+		if err := requireCanceller(ctx, tx, row); err != nil || row.Status == statusCancelled {
 			return err
 		}
 		if err := checkChangeable(row); err != nil {
@@ -72,6 +73,16 @@ func Cancel(ctx context.Context, store *database.Store, actor access.Actor, id u
 		}
 		return endOwnership(ctx, tx, id)
 	})
+}
+
+func requireCanceller(ctx context.Context, tx *database.Tx, row queries.Assignment) error {
+	if row.OwnerID == nil && isUser(row.ReleasedBy, tx.Actor.ID) {
+		clientAccess, err := getClientAccess(ctx, tx, row.ClientID, tx.Actor.ID)
+		if err != nil || clientAccess.HasAccess {
+			return err
+		}
+	}
+	return requireOwnerOrCoordinator(tx, row)
 }
 
 func saveFromPlatform(ctx context.Context, tx *database.Tx, id uuid.UUID, input api.AssignmentInput) error {

@@ -156,3 +156,22 @@ func TestPutAdminAssignment_KeepsCoverWhenReleaserIsResent(t *testing.T) {
 
 	assert.Equal(t, &team.colleague.ID, actual.OwnerID)
 }
+
+func TestCancelAssignment_AllowsReleaserWhoReadsClient(t *testing.T) {
+	t.Parallel()
+	team := newTeam(t)
+	team.releaseVisit(team.owner)
+
+	team.owner.Post(team.visitPath+"/cancel", nil).RequireSuccess()
+
+	assert.Empty(t, team.colleague.ListPool())
+}
+
+func TestCancelAssignment_RejectsReleaserWhoLostClient(t *testing.T) {
+	t.Parallel()
+	team := newTeam(t)
+	team.coverVisit()
+	team.releaseVisit(team.colleague)
+
+	team.colleague.Post(team.visitPath+"/cancel", nil).RequireProblem(http.StatusForbidden, "forbidden")
+}

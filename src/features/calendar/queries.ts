@@ -10,14 +10,12 @@ import { useAccount } from '@/session/session-context';
 
 import { compareAgendaItems, type AgendaItem, type TimeRange } from './agenda-item';
 import { getAssignmentKindLabel } from './assignment-kind';
-
-/** The server's limit for an assignment or a calendar item. */
-const MAX_ITEM_MINUTES = 31 * 24 * 60;
+import { MAX_ENTRY_MINUTES } from './entry-times';
 
 /** Matches the records that overlap `range`. The lower bound on start keeps the index scan short. */
 export function createRangeFilter(range: TimeRange): RecordFilter {
   return {
-    startsFrom: addMinutes(range.start, -MAX_ITEM_MINUTES),
+    startsFrom: addMinutes(range.start, -MAX_ENTRY_MINUTES),
     startsBefore: range.end,
     endsAfter: range.start,
   };

@@ -1,9 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { getData } from '@/api/client';
+import type { Assignment } from '@/api/schema';
 import { useNow } from '@/device/device-context';
+import { useCalendarItems } from '@/features/calendar/calendar-queries';
+import { findClash, isAbsentDuring } from '@/features/calendar/conflicts';
 import { getEpochMs, HOUR_MS } from '@/lib/dates';
 import { useRecords } from '@/session/queries';
-import { useAccount } from '@/session/session-context';
+import { useAccount, useIsOnline, useSession } from '@/session/session-context';
 
 const STARTING_SOON_MS = 24 * HOUR_MS;
 
@@ -25,4 +30,28 @@ export function usePool() {
     };
   }, [query.data, userId, nowMs]);
   return { query, ...lists };
+}
+
+/** How an assignment fits the signed-in user's calendar. Undefined while that loads. */
+export function useFit(assignment: Assignment) {
+  const { data: items, isPlaceholderData } = useCalendarItems(assignment, useAccount().user.id);
+  if (!items || isPlaceholderData) return undefined;
+  return {
+    isAbsent: isAbsentDuring(items, assignment),
+    clash: findClash(items, assignment, [assignment.id]),
+  };
+}
+
+/** The server's ranking of who could take an assignment. It loads again on every visit and on reconnect. */
+export function useCandidates(id: string) {
+  const { api, sync } = useSession();
+  return useQuery({
+    queryKey: ['candidates', id],
+    enabled: useIsOnline(),
+    async queryFn() {
+      // The assignment itself can still be in the outbox.
+      await sync.sendRequests();
+      return (await getData(api.GET('/assignments/{id}/candidates', { params: { path: { id } } }))).items;
+    },
+  });
 }
