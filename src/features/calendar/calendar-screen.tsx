@@ -61,7 +61,7 @@ function Calendar({ initialUserId, initialView }: { initialUserId: string; initi
               onPress={() => changeDay(shiftPeriod(view, day, -1))}
             />
             <View className="flex-1">
-              <SegmentedControl
+              <SegmentedControl<CalendarView>
                 options={CALENDAR_VIEWS.map((value) => ({ value, label: t(`calendar.views.${value}`) }))}
                 value={view}
                 onChange={setView}

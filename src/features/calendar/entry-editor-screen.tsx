@@ -13,7 +13,7 @@ import { SwitchRow } from '@/components/switch-row';
 import { useToast } from '@/components/toast';
 import { useAction } from '@/components/use-action';
 import { useDiscardGuard } from '@/components/use-discard-guard';
-import { useRecord, useRejectedRecord } from '@/session/queries';
+import { useEditedRecord } from '@/session/edited-record';
 import { useAccount, useSession } from '@/session/session-context';
 
 import { canEditEntry, getEntryUserId, useFollowingEntries, type Entry } from './entry';
@@ -35,19 +35,17 @@ export function EntryEditorScreen({
 }: RouteProps<'AssignmentEditor'> | RouteProps<'CalendarItemEditor'>) {
   const { id, ...params } = route.params ?? {};
   const entity = route.name === 'AssignmentEditor' ? 'assignment' : 'calendar_item';
-  const cached = useRecord(entity, id);
-  const rejected = useRejectedRecord(entity, id);
+  const query = useEditedRecord(entity, id);
   if (!id) return <EntryForm entity={entity} params={params} />;
-
-  const record = rejected.data?.record ?? cached.data;
-  if (!record || rejected.data === undefined) {
+  if (!query.data?.record) {
     return (
       <Screen leading="close">
-        <QueryFallback query={rejected.data === undefined ? rejected : cached} />
+        <QueryFallback query={query} />
       </Screen>
     );
   }
-  return <EntryForm entity={entity} entry={{ entity, record } as Entry} isRejected={!!rejected.data} />;
+  const { record, isRejected } = query.data;
+  return <EntryForm entity={entity} entry={{ entity, record } as Entry} isRejected={isRejected} />;
 }
 
 interface EntryFormProps {

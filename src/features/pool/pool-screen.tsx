@@ -19,7 +19,7 @@ export function PoolScreen() {
       title={t('navigation.pool')}
       actions={<SyncPill />}
       toolbar={
-        <SegmentedControl
+        <SegmentedControl<typeof tab>
           options={[
             { value: 'open', label: openCount ? `${t('pool.open')} ${openCount}` : t('pool.open') },
             { value: 'own', label: t('pool.own') },
