@@ -1,5 +1,5 @@
 import type { Cached } from '@/database/read-records';
-import { getEpochMs } from '@/lib/dates';
+import { getEpochMs, HOUR_MS } from '@/lib/dates';
 import type { Tone } from '@/theme/tokens';
 
 export const tonesByState = {
@@ -57,4 +57,16 @@ export function isLinkedTo(booking: BookingLink, { assignmentId, calendarItemId 
     (!!assignmentId && booking.assignmentId === assignmentId) ||
     (!!calendarItemId && booking.calendarItemId === calendarItemId)
   );
+}
+
+/** After this, a trip without a return no longer asks for one. */
+const RETURN_REMINDER_MS = 7 * 24 * HOUR_MS;
+
+/** A booking that somebody else cancelled stays among the upcoming ones, so that its owner notices. */
+export function getBookingSection(booking: Cached<'vehicle_booking'>, now: Date) {
+  const nowMs = now.getTime();
+  if (booking.status === 'cancelled')
+    return booking.cancellationReason && getEpochMs(booking.end) > nowMs ? 'upcoming' : 'past';
+  if (booking.returnedAt || getEpochMs(booking.end) + RETURN_REMINDER_MS < nowMs) return 'past';
+  return getEpochMs(booking.start) <= nowMs ? 'current' : 'upcoming';
 }

@@ -1,9 +1,10 @@
 import type { TFunction } from 'i18next';
 
-import type { Vehicle, VehicleEquipment } from '@/api/schema';
+import type { Vehicle } from '@/api/schema';
 import { joinParts } from '@/i18n/format';
 
-export const EQUIPMENT: VehicleEquipment[] = ['child_seat', 'automatic', 'electric'];
+import { EQUIPMENT } from './vehicle-rules';
+
 
 export function getVehicleName(vehicle: Vehicle): string {
   return joinParts(vehicle.label, vehicle.plate);
