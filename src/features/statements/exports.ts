@@ -6,7 +6,7 @@ import type { Session } from '@/session/session';
 
 import { fetchServiceRecordSummaries } from './server-queries';
 
-const mimeTypes = {
+export const mimeTypes = {
   csv: 'text/csv',
   pdf: 'application/pdf',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',

@@ -155,19 +155,17 @@ export const en = {
       "retire": "Retire",
       "retireTitle": "Retire {{vehicle}}?",
       "retireMessage": "Its upcoming bookings are cancelled, and the drivers are informed.",
-      "week": "Week {{week}}",
       "previousWeek": "Previous week",
       "nextWeek": "Next week",
-      "freeWeek": "No bookings this week"
+      "freeDay": "No bookings on this day",
+      "bookingCount_one": "{{count}} booking",
+      "bookingCount_other": "{{count}} bookings"
     },
     "trips": {
-      "previousMonth": "Previous month",
-      "nextMonth": "Next month",
       "title": "Trips and kilometres",
       "count_one": "{{count}} trip",
       "count_other": "{{count}} trips",
       "export": "Export for Excel",
-      "fileName": "Trips",
       "noReading": "No reading",
       "missingReadings": "Kilometres of a trip without a reading count towards the next trip.",
       "emptyTitle": "No trips in this month"
@@ -341,19 +339,17 @@ export const de: typeof en = {
       "retire": "Außer Betrieb nehmen",
       "retireTitle": "{{vehicle}} außer Betrieb nehmen?",
       "retireMessage": "Anstehende Buchungen werden storniert und die Betroffenen informiert.",
-      "week": "KW {{week}}",
       "previousWeek": "Vorherige Woche",
       "nextWeek": "Nächste Woche",
-      "freeWeek": "Keine Buchungen in dieser Woche"
+      "freeDay": "Keine Buchungen an diesem Tag",
+      "bookingCount_one": "{{count}} Buchung",
+      "bookingCount_other": "{{count}} Buchungen"
     },
     "trips": {
-      "previousMonth": "Vorheriger Monat",
-      "nextMonth": "Nächster Monat",
       "title": "Fahrten und Kilometer",
       "count_one": "{{count}} Fahrt",
       "count_other": "{{count}} Fahrten",
       "export": "Für Excel exportieren",
-      "fileName": "Fahrten",
       "noReading": "Ohne Stand",
       "missingReadings": "Kilometer einer Fahrt ohne Stand zählen zur nächsten Fahrt.",
       "emptyTitle": "Keine Fahrten in diesem Monat"
