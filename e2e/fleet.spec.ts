@@ -8,7 +8,9 @@ import { createBooking, createVehicle, getRunningSlot, openFleet, pickSlotStart 
 const tomorrow = addDays(getToday(), 1);
 
 function listServerBookings(vehicleId: string) {
-  return queryServerDatabase('SELECT user_id, start_at, end_at FROM vehicle_bookings WHERE vehicle_id = $1', [vehicleId]);
+  return queryServerDatabase('SELECT user_id, start_at, end_at FROM vehicle_bookings WHERE vehicle_id = $1', [
+    vehicleId,
+  ]);
 }
 
 test('acceptance check 9: vehicle double booking', async ({ organisation, openPhone }) => {
@@ -20,7 +22,11 @@ test('acceptance check 9: vehicle double booking', async ({ organisation, openPh
   await pickSlotStart(phone, tomorrow, '11:00');
   await phone.tap('Book Polo');
   await phone.fill('Purpose', 'Outing');
-  await createBooking(holder, { vehicleId, start: getTimestamp(tomorrow, '10:00'), end: getTimestamp(tomorrow, '12:00') });
+  await createBooking(holder, {
+    vehicleId,
+    start: getTimestamp(tomorrow, '10:00'),
+    end: getTimestamp(tomorrow, '12:00'),
+  });
 
   await phone.tap('Book Polo');
 
@@ -35,9 +41,16 @@ test('books a free vehicle from an assignment in at most 3 taps', async ({ organ
   const user = await organisation.createUser();
   const client = await organisation.createClient([user]);
   const vehicleId = await createVehicle(organisation);
-  await (await user.getApi()).PUT('/assignments/{id}', {
+  await (
+    await user.getApi()
+  ).PUT('/assignments/{id}', {
     ...withId(randomUUID()),
-    body: { clientId: client.id, kind: 'home_visit', start: getTimestamp(tomorrow, '10:00'), end: getTimestamp(tomorrow, '11:30') },
+    body: {
+      clientId: client.id,
+      kind: 'home_visit',
+      start: getTimestamp(tomorrow, '10:00'),
+      end: getTimestamp(tomorrow, '11:30'),
+    },
   });
   const phone = await openPhone(user);
   await phone.tap(/Mia Özdemir/);
@@ -49,11 +62,17 @@ test('books a free vehicle from an assignment in at most 3 taps', async ({ organ
   await expect(phone.getText('Polo is booked')).toBeVisible();
   expect(phone.tapCount).toBeLessThanOrEqual(3);
   expect(await listServerBookings(vehicleId)).toMatchObject([
-    { start_at: new Date(getTimestamp(tomorrow, '09:30')), end_at: new Date(getTimestamp(tomorrow, '12:00')) },
+    {
+      start_at: new Date(getTimestamp(tomorrow, '09:30')),
+      end_at: new Date(getTimestamp(tomorrow, '12:00')),
+    },
   ]);
 });
 
-test('shows an offline booking as not confirmed until the server accepts it', async ({ organisation, openPhone }) => {
+test('shows an offline booking as not confirmed until the server accepts it', async ({
+  organisation,
+  openPhone,
+}) => {
   const vehicleId = await createVehicle(organisation);
   const phone = await openPhone(await organisation.createUser());
   await openFleet(phone);
@@ -86,5 +105,7 @@ test('turns a damage report into a task for the coordinator', async ({ organisat
   await phone.tap('Return vehicle');
 
   await expect(phone.getText('48,042 km')).toBeVisible();
-  await expect(coordinatorPhone.page.getByRole('checkbox', { name: 'Check damage: Polo · KS-LH 204' })).toBeVisible();
+  await expect(
+    coordinatorPhone.page.getByRole('checkbox', { name: 'Check damage: Polo · KS-LH 204' }),
+  ).toBeVisible();
 });

@@ -39,7 +39,11 @@ test('refusal and offline booking', async ({ organisation, openPhone }) => {
   await pickSlotStart(phone, tomorrow, '11:00');
   await phone.tap('Book Polo');
   await phone.tap('Home visit');
-  await createBooking(holder, { vehicleId, start: getTimestamp(tomorrow, '10:00'), end: getTimestamp(tomorrow, '12:00') });
+  await createBooking(holder, {
+    vehicleId,
+    start: getTimestamp(tomorrow, '10:00'),
+    end: getTimestamp(tomorrow, '12:00'),
+  });
   await phone.tap('Book Polo');
   await expect(phone.getText('This vehicle is already booked at that time.')).toBeVisible();
   await captureScreen(phone, 'fleet-refusal');
@@ -58,9 +62,16 @@ test('trip and return', async ({ organisation, openPhone }) => {
   const coordinator = await organisation.createUser('coordinator', { displayName: 'Marek Hoffmann' });
   const vehicleId = await createVehicle(organisation, { location: 'Hof' });
   const slot = getRunningSlot();
-  const laterSlot = { start: getTimestamp(addDays(tomorrow, 1), '10:00'), end: getTimestamp(addDays(tomorrow, 1), '12:00') };
+  const laterSlot = {
+    start: getTimestamp(addDays(tomorrow, 1), '10:00'),
+    end: getTimestamp(addDays(tomorrow, 1), '12:00'),
+  };
   await createBooking(driver, { vehicleId, ...slot });
-  await createBooking(coordinator, { vehicleId, start: addMinutes(slot.end, 90).toISOString(), end: addMinutes(slot.end, 150).toISOString() });
+  await createBooking(coordinator, {
+    vehicleId,
+    start: addMinutes(slot.end, 90).toISOString(),
+    end: addMinutes(slot.end, 150).toISOString(),
+  });
   await createBooking(driver, { vehicleId, ...laterSlot });
   await createBooking(coordinator, { vehicleId, kind: 'maintenance', ...laterSlot });
   const phone = await openPhone(driver);

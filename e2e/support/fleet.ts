@@ -7,14 +7,27 @@ import { withId, type TestOrganisation, type TestUser } from './fixtures';
 import type { Phone } from './phone';
 
 /** A Polo with 5 seats, unless overridden. Returns its id. */
-export async function createVehicle(organisation: TestOrganisation, overrides: Partial<VehicleInput> = {}): Promise<string> {
+export async function createVehicle(
+  organisation: TestOrganisation,
+  overrides: Partial<VehicleInput> = {},
+): Promise<string> {
   const id = randomUUID();
-  const body = { label: 'Polo', plate: 'KS-LH 204', seats: 5, active: true, initialOdometerKm: 48_000, ...overrides };
+  const body = {
+    label: 'Polo',
+    plate: 'KS-LH 204',
+    seats: 5,
+    active: true,
+    initialOdometerKm: 48_000,
+    ...overrides,
+  };
   await organisation.platform.PUT('/admin/vehicles/{id}', { ...withId(id), body });
   return id;
 }
 
-export async function createBooking(user: TestUser, input: Omit<VehicleBookingInput, 'purpose'>): Promise<string> {
+export async function createBooking(
+  user: TestUser,
+  input: Omit<VehicleBookingInput, 'purpose'>,
+): Promise<string> {
   const id = randomUUID();
   const body = { purpose: 'Hausbesuch Familie Özdemir', ...input };
   await (await user.getApi()).PUT('/vehicle-bookings/{id}', { ...withId(id), body });

@@ -32,13 +32,20 @@ export function findFreeSlot(bookings: Slot[], slot: Slot): Slot {
 }
 
 /** Free vehicles come first. `editedBookingId` is ignored, since a booking does not overlap itself. */
-export function listAvailabilities(schedules: VehicleSchedule[], slot: Slot, editedBookingId?: string): Availability[] {
+export function listAvailabilities(
+  schedules: VehicleSchedule[],
+  slot: Slot,
+  editedBookingId?: string,
+): Availability[] {
   const availabilities = schedules.map(({ vehicle, bookings: allBookings }) => {
     const bookings = allBookings.filter((booking) => booking.id !== editedBookingId);
     const conflicts = bookings.filter((booking) => doRangesOverlap(booking, slot));
     return { id: vehicle.id, vehicle, bookings, conflicts, freeSlot: findFreeSlot(bookings, slot) };
   });
-  return [...availabilities.filter(isFree), ...availabilities.filter((availability) => !isFree(availability))];
+  return [
+    ...availabilities.filter(isFree),
+    ...availabilities.filter((availability) => !isFree(availability)),
+  ];
 }
 
 export function isFree(availability: Availability): boolean {
@@ -52,7 +59,11 @@ export function matchesFilter(vehicle: Vehicle, { minimumSeats = 0, equipment }:
 const EXTENSION_MINUTES = [30, 60, 120, 240];
 
 /** The usual steps, cut off where the vehicle's next booking starts and at the length limit. */
-export function listExtensionMinutes(booking: Slot, nextBooking: Slot | undefined, timeZone: string): number[] {
+export function listExtensionMinutes(
+  booking: Slot,
+  nextBooking: Slot | undefined,
+  timeZone: string,
+): number[] {
   const gapMinutes = nextBooking ? getMinutesBetween(booking.end, nextBooking.start) : Infinity;
   return [...new Set(EXTENSION_MINUTES.map((minutes) => Math.min(minutes, gapMinutes)))].filter((minutes) => {
     const end = addMinutes(booking.end, minutes).toISOString();

@@ -26,7 +26,12 @@ interface BookingConflictProps {
 }
 
 /** Names who holds the selected vehicle, and offers its next free slot and the other free vehicles. */
-export function BookingConflict({ selected, availabilities, onSelectSlot, onSelectVehicle }: BookingConflictProps) {
+export function BookingConflict({
+  selected,
+  availabilities,
+  onSelectSlot,
+  onSelectVehicle,
+}: BookingConflictProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { describeHolder } = useBookingTexts();
@@ -67,9 +72,16 @@ export function AffectedBookings({ bookings }: { bookings: VehicleBooking[] }) {
   const { t } = useTranslation();
   const now = useNow();
   const { describeHolder } = useBookingTexts();
-  const fixedBookings = bookings.filter((booking) => booking.kind === 'maintenance' || !isOpenBooking(booking, now));
+  const fixedBookings = bookings.filter(
+    (booking) => booking.kind === 'maintenance' || !isOpenBooking(booking, now),
+  );
   if (fixedBookings.length > 0)
-    return <Banner title={t('errors.vehicle_unavailable')} message={fixedBookings.map(describeHolder).join('\n')} />;
+    return (
+      <Banner
+        title={t('errors.vehicle_unavailable')}
+        message={fixedBookings.map(describeHolder).join('\n')}
+      />
+    );
   return (
     <Banner
       title={t('fleet.editor.affected', { count: bookings.length })}

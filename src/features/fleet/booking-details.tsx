@@ -21,7 +21,13 @@ import { getBookingState } from './booking-state';
 import { useBookingTexts } from './use-booking-texts';
 import { describeVehicle, getVehicleName } from './vehicle-text';
 
-export function BookingDetails({ booking, vehicle }: { booking: Cached<'vehicle_booking'>; vehicle: Vehicle }) {
+export function BookingDetails({
+  booking,
+  vehicle,
+}: {
+  booking: Cached<'vehicle_booking'>;
+  vehicle: Vehicle;
+}) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { user, timeZone } = useAccount();
@@ -32,8 +38,14 @@ export function BookingDetails({ booking, vehicle }: { booking: Cached<'vehicle_
   const state = getBookingState(booking, useNow());
   const { cancellationReason, returnedAt, odometerKm, assignmentId, calendarItemId } = booking;
   const details = [
-    { label: t(booking.kind === 'trip' ? 'fleet.editor.purpose' : 'fleet.editor.reason'), value: booking.purpose },
-    { label: t('fleet.booking.driver'), value: booking.userId === user.id ? undefined : getUserName(booking.userId) },
+    {
+      label: t(booking.kind === 'trip' ? 'fleet.editor.purpose' : 'fleet.editor.reason'),
+      value: booking.purpose,
+    },
+    {
+      label: t('fleet.booking.driver'),
+      value: booking.userId === user.id ? undefined : getUserName(booking.userId),
+    },
     { label: t('fleet.booking.returnedAt'), value: returnedAt && format.formatDateTime(returnedAt) },
     { label: t('fleet.return.odometer'), value: odometerKm === undefined ? undefined : formatKm(odometerKm) },
     { label: t('fleet.booking.damage'), value: booking.damageNote },
@@ -51,29 +63,47 @@ export function BookingDetails({ booking, vehicle }: { booking: Cached<'vehicle_
         <Text color="on-hero-muted">{joinParts(getVehicleName(vehicle), vehicle.location)}</Text>
       </HeroCard>
       {state === 'unconfirmed' && (
-        <Banner icon="cloud-upload-outline" title={t('common.notSentYet')} message={t('fleet.booking.unconfirmedMessage')} />
+        <Banner
+          icon="cloud-upload-outline"
+          title={t('common.notSentYet')}
+          message={t('fleet.booking.unconfirmedMessage')}
+        />
       )}
       {cancellationReason && (
-        <Banner title={state === 'cancelled' ? t(`fleet.booking.cancellationReasons.${cancellationReason}`) : t('fleet.booking.shortened')} />
+        <Banner
+          title={
+            state === 'cancelled'
+              ? t(`fleet.booking.cancellationReasons.${cancellationReason}`)
+              : t('fleet.booking.shortened')
+          }
+        />
       )}
-        <ListGroup>
-          {details.map((detail) => (
-            <DetailRow key={detail.label} {...detail} />
-          ))}
+      <ListGroup>
+        {details.map((detail) => (
+          <DetailRow key={detail.label} {...detail} />
+        ))}
+        <ListItem
+          leading={<IconTile icon="car-outline" tone="violet" />}
+          title={vehicle.label}
+          subtitle={describeVehicle(t, vehicle)}
+          onPress={() => navigate('Vehicle', { id: vehicle.id, day: getDay(booking.start, timeZone) })}
+        />
+        {!!assignmentId && (
           <ListItem
-            leading={<IconTile icon="car-outline" tone="violet" />}
-            title={vehicle.label}
-            subtitle={describeVehicle(t, vehicle)}
-            onPress={() => navigate('Vehicle', { id: vehicle.id, day: getDay(booking.start, timeZone) })}
+            leading={<IconTile icon="home-outline" />}
+            title={t('fleet.booking.openAssignment')}
+            onPress={() => navigate('Assignment', { id: assignmentId })}
           />
-          {!!assignmentId && (
-            <ListItem leading={<IconTile icon="home-outline" />} title={t('fleet.booking.openAssignment')} onPress={() => navigate('Assignment', { id: assignmentId })} />
-          )}
-          {!!calendarItemId && (
-            <ListItem leading={<IconTile icon="calendar-outline" tone="info" />} title={t('fleet.booking.openAppointment')} onPress={() => navigate('CalendarItem', { id: calendarItemId })} />
-          )}
-        </ListGroup>
-        <AttachmentList fileIds={photos.map((photo) => photo.id)} />
+        )}
+        {!!calendarItemId && (
+          <ListItem
+            leading={<IconTile icon="calendar-outline" tone="info" />}
+            title={t('fleet.booking.openAppointment')}
+            onPress={() => navigate('CalendarItem', { id: calendarItemId })}
+          />
+        )}
+      </ListGroup>
+      <AttachmentList fileIds={photos.map((photo) => photo.id)} />
     </>
   );
 }

@@ -33,7 +33,8 @@ export function BookingEditorScreen({ route }: RouteProps<'VehicleBookingEditor'
   if (!id) return <BookingForm booking={newBooking} isNew hasTravelTime={hasTravelTime} />;
   // The Sync screen opens this route for a rejected return too.
   if (query.data?.record?.returnedAt) return <ReturnScreen route={{ params: { id } }} />;
-  if (query.data?.record) return <BookingForm booking={query.data.record} isRejected={query.data.isRejected} />;
+  if (query.data?.record)
+    return <BookingForm booking={query.data.record} isRejected={query.data.isRejected} />;
   return (
     <Screen title={t('fleet.editor.editTrip')} leading="close">
       <QueryFallback query={query} />

@@ -35,13 +35,17 @@ export function BookingForm({ booking, isNew, isRejected = false, hasTravelTime 
   const editor = useBookingForm(booking, isRejected);
   const { form, slot, slotErrorCode, availabilities, selected, save } = editor;
   const isTrip = booking.kind === 'trip';
-  const title = t(isTrip ? (isNew ? 'fleet.editor.newTrip' : 'fleet.editor.editTrip') : 'fleet.editor.maintenance');
+  const title = t(
+    isTrip ? (isNew ? 'fleet.editor.newTrip' : 'fleet.editor.editTrip') : 'fleet.editor.maintenance',
+  );
   const hasConflict = !!selected && !slotErrorCode && !isFree(selected);
 
   function getSlotHint() {
     if (getEpochMs(slot.end) <= now.getTime()) return t('fleet.slot.isPast');
     const isPrefilled = slot.start === booking.start && slot.end === booking.end;
-    return hasTravelTime && isPrefilled ? t('fleet.editor.travelTimeHint', { minutes: TRAVEL_MINUTES }) : undefined;
+    return hasTravelTime && isPrefilled
+      ? t('fleet.editor.travelTimeHint', { minutes: TRAVEL_MINUTES })
+      : undefined;
   }
 
   if (availabilities.length === 0) {
@@ -60,7 +64,11 @@ export function BookingForm({ booking, isNew, isRejected = false, hasTravelTime 
       toolbar={save.error && <ErrorBanner error={save.error} />}
       footer={
         <Button
-          label={isNew && selected ? t(isTrip ? 'fleet.find.book' : 'fleet.editor.block', { vehicle: selected.vehicle.label }) : t('common.save')}
+          label={
+            isNew && selected
+              ? t(isTrip ? 'fleet.find.book' : 'fleet.editor.block', { vehicle: selected.vehicle.label })
+              : t('common.save')
+          }
           isDisabled={!selected || !!slotErrorCode}
           isLoading={save.isRunning}
           onPress={editor.submit}
@@ -69,7 +77,12 @@ export function BookingForm({ booking, isNew, isRejected = false, hasTravelTime 
       }
     >
       {!isOnline && (
-        <Banner tone="neutral" icon="cloud-offline-outline" title={t('fleet.editor.offlineTitle')} message={t('fleet.editor.offlineMessage')} />
+        <Banner
+          tone="neutral"
+          icon="cloud-offline-outline"
+          title={t('fleet.editor.offlineTitle')}
+          message={t('fleet.editor.offlineMessage')}
+        />
       )}
       <SlotFields
         slot={slot}

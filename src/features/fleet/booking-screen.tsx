@@ -26,7 +26,8 @@ export function BookingScreen({ route }: RouteProps<'VehicleBooking'>) {
   const { t } = useTranslation();
   const query = useRecord('vehicle_booking', route.params.id);
   const vehicleQuery = useRecord('vehicle', query.data?.vehicleId);
-  if (query.data && vehicleQuery.data) return <LoadedBookingScreen booking={query.data} vehicle={vehicleQuery.data} />;
+  if (query.data && vehicleQuery.data)
+    return <LoadedBookingScreen booking={query.data} vehicle={vehicleQuery.data} />;
   return (
     <Screen title={t('fleet.booking.title')}>
       <QueryFallback query={query.data ? vehicleQuery : query} />
@@ -44,12 +45,16 @@ function LoadedBookingScreen({ booking, vehicle }: { booking: Cached<'vehicle_bo
 
   function renderPrimaryAction() {
     if (canReturn && !booking.returnedAt)
-      return <Button icon="key-outline" label={t('fleet.return.title')} onPress={openReturn} className="flex-1" />;
+      return (
+        <Button icon="key-outline" label={t('fleet.return.title')} onPress={openReturn} className="flex-1" />
+      );
     if (!canRebook) return null;
     return (
       <Button
         label={t('fleet.booking.bookAnother')}
-        onPress={() => navigate('VehicleBookingEditor', { start, end, purpose, assignmentId, calendarItemId })}
+        onPress={() =>
+          navigate('VehicleBookingEditor', { start, end, purpose, assignmentId, calendarItemId })
+        }
         className="flex-1"
       />
     );
@@ -60,13 +65,27 @@ function LoadedBookingScreen({ booking, vehicle }: { booking: Cached<'vehicle_bo
       <BookingDetails booking={booking} vehicle={vehicle} />
       {canChange && (
         <View className="flex-row gap-2.5">
-          <Button variant="outline" icon="create-outline" label={t('fleet.booking.change')} onPress={() => navigate('VehicleBookingEditor', { id })} className="flex-1" />
+          <Button
+            variant="outline"
+            icon="create-outline"
+            label={t('fleet.booking.change')}
+            onPress={() => navigate('VehicleBookingEditor', { id })}
+            className="flex-1"
+          />
           {booking.kind === 'trip' && (
-            <Button variant="outline" icon="time-outline" label={t('fleet.booking.extend')} onPress={() => setIsExtending(true)} className="flex-1" />
+            <Button
+              variant="outline"
+              icon="time-outline"
+              label={t('fleet.booking.extend')}
+              onPress={() => setIsExtending(true)}
+              className="flex-1"
+            />
           )}
         </View>
       )}
-      {canReturn && !!booking.returnedAt && <Button variant="outline" label={t('fleet.return.correct')} onPress={openReturn} />}
+      {canReturn && !!booking.returnedAt && (
+        <Button variant="outline" label={t('fleet.return.correct')} onPress={openReturn} />
+      )}
       {canCancel && <CancelButton booking={booking} />}
       {isExtending && <ExtendSheet booking={booking} onClose={() => setIsExtending(false)} />}
     </Screen>

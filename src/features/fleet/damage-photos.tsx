@@ -7,7 +7,13 @@ import { useSession } from '@/session/session-context';
 
 const MAX_PHOTO_COUNT = 10;
 
-export function DamagePhotos({ photos, onChange }: { photos: PreparedFile[]; onChange(photos: PreparedFile[]): void }) {
+export function DamagePhotos({
+  photos,
+  onChange,
+}: {
+  photos: PreparedFile[];
+  onChange(photos: PreparedFile[]): void;
+}) {
   const session = useSession();
   const remove = useAction(async (fileId: string) => {
     onChange(photos.filter((photo) => photo.id !== fileId));
@@ -15,8 +21,15 @@ export function DamagePhotos({ photos, onChange }: { photos: PreparedFile[]; onC
   });
   return (
     <>
-      <AttachmentList fileIds={photos.map((photo) => photo.id)} preparedFiles={photos} onRemove={remove.run} />
-      <AttachmentButtons maxCount={MAX_PHOTO_COUNT - photos.length} onPicked={(picked) => onChange([...photos, ...picked])} />
+      <AttachmentList
+        fileIds={photos.map((photo) => photo.id)}
+        preparedFiles={photos}
+        onRemove={remove.run}
+      />
+      <AttachmentButtons
+        maxCount={MAX_PHOTO_COUNT - photos.length}
+        onPicked={(picked) => onChange([...photos, ...picked])}
+      />
     </>
   );
 }

@@ -8,7 +8,11 @@ export function EmptyFleet() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { isCoordinator } = useAccount();
-  const addAction = { icon: 'add', label: t('fleet.vehicle.add'), onPress: () => navigate('VehicleEditor') } as const;
+  const addAction = {
+    icon: 'add',
+    label: t('fleet.vehicle.add'),
+    onPress: () => navigate('VehicleEditor'),
+  } as const;
   return (
     <EmptyState
       icon="car-outline"

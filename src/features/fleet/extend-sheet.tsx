@@ -31,13 +31,17 @@ export function ExtendSheet({ booking, onClose }: { booking: VehicleBooking; onC
   const extensionMinutes = listExtensionMinutes(booking, nextBooking, timeZone);
   const extend = useAction(
     async (minutes: number) => {
-      const result = await saveBooking(session, { ...booking, end: addMinutes(booking.end, minutes).toISOString() });
+      const result = await saveBooking(session, {
+        ...booking,
+        end: addMinutes(booking.end, minutes).toISOString(),
+      });
       onClose();
       showToast({ message: t(result === 'confirmed' ? 'fleet.booking.extended' : 'fleet.editor.queued') });
     },
     { showsErrorInPlace: true },
   );
-  const isNextBookingNear = nextBooking && getMinutesBetween(booking.end, nextBooking.start) < MENTIONED_GAP_MINUTES;
+  const isNextBookingNear =
+    nextBooking && getMinutesBetween(booking.end, nextBooking.start) < MENTIONED_GAP_MINUTES;
 
   return (
     <Sheet title={t('fleet.booking.extend')} onClose={onClose}>

@@ -47,7 +47,11 @@ export function FleetScreen() {
         <>
           {!isOnline && <SyncPill />}
           {isCoordinator && (
-            <IconButton icon="construct-outline" label={t('fleet.vehicle.manage')} onPress={() => navigate('Vehicles')} />
+            <IconButton
+              icon="construct-outline"
+              label={t('fleet.vehicle.manage')}
+              onPress={() => navigate('Vehicles')}
+            />
           )}
         </>
       }
@@ -61,7 +65,10 @@ export function FleetScreen() {
           ]}
         />
       }
-      footer={segment === 'find' && search.selected && <BookSelectedButton selected={search.selected} slot={search.slot} />}
+      footer={
+        segment === 'find' &&
+        search.selected && <BookSelectedButton selected={search.selected} slot={search.slot} />
+      }
     >
       {segment === 'find' ? (
         <VehicleSearchList search={search} />

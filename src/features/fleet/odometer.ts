@@ -10,14 +10,20 @@ export interface OdometerBounds {
 }
 
 /** `vehicleBookings` are the cached bookings of the trip's vehicle, by start. */
-export function getOdometerBounds(vehicle: Vehicle, vehicleBookings: VehicleBooking[], trip: VehicleBooking): OdometerBounds {
+export function getOdometerBounds(
+  vehicle: Vehicle,
+  vehicleBookings: VehicleBooking[],
+  trip: VehicleBooking,
+): OdometerBounds {
   const readings = vehicleBookings.filter((booking) => booking.odometerKm !== undefined);
   const startMs = getEpochMs(trip.start);
   const previous = readings.filter((booking) => getEpochMs(booking.start) < startMs).at(-1);
   const next = readings.find((booking) => getEpochMs(booking.start) > startMs);
   // The cache omits old bookings. The vehicle's own reading stands in for them, unless it stems from this trip or a later one.
   const isLatestReadingEarlier = readings.every((booking) => getEpochMs(booking.start) < startMs);
-  const knownKms = [previous?.odometerKm, isLatestReadingEarlier ? vehicle.odometerKm : undefined].filter((km) => km !== undefined);
+  const knownKms = [previous?.odometerKm, isLatestReadingEarlier ? vehicle.odometerKm : undefined].filter(
+    (km) => km !== undefined,
+  );
   return { previousKm: knownKms.length > 0 ? Math.max(...knownKms) : undefined, nextKm: next?.odometerKm };
 }
 

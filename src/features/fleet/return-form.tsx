@@ -56,7 +56,11 @@ export function ReturnForm({ trip: initialTrip, vehicle, bounds, isRejected }: R
   const schema = createReturnSchema(t, bounds);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { odometerKm: String(trip.odometerKm ?? ''), hasDamage: !!trip.damageNote, damageNote: trip.damageNote ?? '' },
+    defaultValues: {
+      odometerKm: String(trip.odometerKm ?? ''),
+      hasDamage: !!trip.damageNote,
+      damageNote: trip.damageNote ?? '',
+    },
   });
   const closeEditor = useDiscardGuard(formState.isDirty || photos.length > 0);
   const [odometerText, hasDamage] = useWatch({ control, name: ['odometerKm', 'hasDamage'] });
@@ -87,13 +91,24 @@ export function ReturnForm({ trip: initialTrip, vehicle, bounds, isRejected }: R
       title={title}
       leading="close"
       toolbar={save.error && <ErrorBanner error={save.error} />}
-      footer={<Button label={isCorrection ? t('common.save') : title} isLoading={save.isRunning} onPress={handleSubmit(save.run)} className="flex-1" />}
+      footer={
+        <Button
+          label={isCorrection ? t('common.save') : title}
+          isLoading={save.isRunning}
+          onPress={handleSubmit(save.run)}
+          className="flex-1"
+        />
+      }
     >
       <ListGroup>
         <ListItem
           leading={<IconTile icon="car-outline" tone="violet" />}
           title={getVehicleName(vehicle)}
-          subtitle={isOpenBooking(trip, now) ? t('fleet.return.freesRest') : format.formatDateTimeRange(trip.start, trip.end)}
+          subtitle={
+            isOpenBooking(trip, now)
+              ? t('fleet.return.freesRest')
+              : format.formatDateTimeRange(trip.start, trip.end)
+          }
         />
       </ListGroup>
       <FormTextField

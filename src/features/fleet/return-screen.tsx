@@ -13,7 +13,11 @@ export function ReturnScreen({ route }: { route: { params: { id: string } } }) {
   const query = useEditedRecord('vehicle_booking', route.params.id);
   const trip = query.data?.record;
   const vehicle = useRecord('vehicle', trip?.vehicleId).data;
-  const bookingsQuery = useRecords('vehicle_booking', { parentId: trip?.vehicleId, status: 'booked' }, !!trip);
+  const bookingsQuery = useRecords(
+    'vehicle_booking',
+    { parentId: trip?.vehicleId, status: 'booked' },
+    !!trip,
+  );
   if (!trip || !vehicle || !bookingsQuery.data) {
     return (
       <Screen title={t('fleet.return.title')} leading="close">
@@ -24,6 +28,11 @@ export function ReturnScreen({ route }: { route: { params: { id: string } } }) {
   // Only a rejected return is replaced. Any other rejected change stays on the Sync screen.
   const isRejected = !!query.data?.isRejected && !!trip.returnedAt;
   return (
-    <ReturnForm trip={trip} vehicle={vehicle} bounds={getOdometerBounds(vehicle, bookingsQuery.data, trip)} isRejected={isRejected} />
+    <ReturnForm
+      trip={trip}
+      vehicle={vehicle}
+      bounds={getOdometerBounds(vehicle, bookingsQuery.data, trip)}
+      isRejected={isRejected}
+    />
   );
 }

@@ -20,7 +20,10 @@ export function createReturnSchema(t: TFunction, bounds: OdometerBounds) {
       hasDamage: z.boolean(),
       damageNote: z.string().trim(),
     })
-    .refine(({ hasDamage, damageNote }) => !hasDamage || damageNote, { path: ['damageNote'], error: t('common.required') });
+    .refine(({ hasDamage, damageNote }) => !hasDamage || damageNote, {
+      path: ['damageNote'],
+      error: t('common.required'),
+    });
 }
 
 export function createVehicleSchema(t: TFunction) {
@@ -28,7 +31,11 @@ export function createVehicleSchema(t: TFunction) {
   return z.object({
     label: requiredText,
     plate: requiredText,
-    seats: z.string().trim().regex(/^[1-9]\d?$/, t('fleet.vehicle.seatsRange')).transform(Number),
+    seats: z
+      .string()
+      .trim()
+      .regex(/^[1-9]\d?$/, t('fleet.vehicle.seatsRange'))
+      .transform(Number),
     location: z.string().transform(emptyToUndefined),
     equipment: z.array(z.enum(EQUIPMENT)),
     nextInspectionOn: z.string().transform(emptyToUndefined),

@@ -31,10 +31,19 @@ export function SlotFields({ slot, error, hint, onChange }: SlotFieldsProps) {
           value={slot.start}
           onChange={(start) => onChange(isOrdered ? moveSlot(slot, start) : { ...slot, start })}
         />
-        <InstantField name="end" value={slot.end} isInvalid={!!error} onChange={(end) => onChange({ ...slot, end })} />
+        <InstantField
+          name="end"
+          value={slot.end}
+          isInvalid={!!error}
+          onChange={(end) => onChange({ ...slot, end })}
+        />
       </View>
       {!!note && (
-        <Text role={error ? 'alert' : undefined} variant="caption" color={error ? 'danger' : 'foreground-muted'}>
+        <Text
+          role={error ? 'alert' : undefined}
+          variant="caption"
+          color={error ? 'danger' : 'foreground-muted'}
+        >
           {note}
         </Text>
       )}
@@ -60,8 +69,8 @@ function InstantField({ name, value, isInvalid, onChange }: InstantFieldProps) {
   const labels = { date: t(`fleet.slot.${name}Day`), time: t(`fleet.slot.${name}Time`) };
 
   function changePart(mode: 'date' | 'time', part: string) {
-    const { date, time } = { ...parts, [mode]: part };
-    onChange(getInstant(date, time, timeZone).toISOString());
+    const changed = { ...parts, [mode]: part };
+    onChange(getInstant(changed.date, changed.time, timeZone).toISOString());
   }
 
   return (

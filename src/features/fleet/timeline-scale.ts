@@ -1,4 +1,14 @@
-import { getClockTime, getDay, getDayRange, getDayStart, getEpochMs, getInstant, listDays, type Day, type Instant } from '@/lib/dates';
+import {
+  getClockTime,
+  getDay,
+  getDayRange,
+  getDayStart,
+  getEpochMs,
+  getInstant,
+  listDays,
+  type Day,
+  type Instant,
+} from '@/lib/dates';
 
 import type { Slot } from './slot';
 
@@ -20,10 +30,18 @@ function getLastDay(slot: Slot, timeZone: string): Day {
 export function getDayScale(day: Day, slots: Slot[], timeZone: string): TimelineScale {
   const isWithinWorkday = slots.every((slot) => {
     const [startTime, endTime] = [getClockTime(slot.start, timeZone), getClockTime(slot.end, timeZone)];
-    return getDay(slot.start, timeZone) === getDay(slot.end, timeZone) && startTime >= '07:00' && endTime <= '19:00';
+    return (
+      getDay(slot.start, timeZone) === getDay(slot.end, timeZone) &&
+      startTime >= '07:00' &&
+      endTime <= '19:00'
+    );
   });
   return isWithinWorkday
-    ? { start: getInstant(day, '07:00', timeZone), end: getInstant(day, '19:00', timeZone), ticks: { hours: WORKDAY_HOURS } }
+    ? {
+        start: getInstant(day, '07:00', timeZone),
+        end: getInstant(day, '19:00', timeZone),
+        ticks: { hours: WORKDAY_HOURS },
+      }
     : { ...getDayRange(day, day, timeZone), ticks: { hours: FULL_DAY_HOURS } };
 }
 
@@ -40,6 +58,7 @@ export function getEarliestScaleStart(slot: Slot, timeZone: string): Date {
 
 /** The position of `instant` from 0 to 100, cut off at the scale's ends. */
 export function getPercent(scale: TimelineScale, instant: Instant): number {
-  const fraction = (getEpochMs(instant) - scale.start.getTime()) / (scale.end.getTime() - scale.start.getTime());
+  const fraction =
+    (getEpochMs(instant) - scale.start.getTime()) / (scale.end.getTime() - scale.start.getTime());
   return Math.min(Math.max(fraction, 0), 1) * 100;
 }

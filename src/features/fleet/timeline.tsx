@@ -55,7 +55,9 @@ export function Timeline({ scale, bookings, slot, isSelected }: TimelineProps) {
 export function TimelineTicks({ scale: { ticks } }: { scale: TimelineScale }) {
   const format = useFormat();
   const hasDays = 'days' in ticks;
-  const labels = hasDays ? ticks.days.map((day) => format.formatDay(day, 'weekdayAbbreviation')) : ticks.hours;
+  const labels = hasDays
+    ? ticks.days.map((day) => format.formatDay(day, 'weekdayAbbreviation'))
+    : ticks.hours;
   return (
     <View aria-hidden className={joinClasses('flex-row', hasDays ? 'justify-around' : 'justify-between')}>
       {labels.map((label, index) => (

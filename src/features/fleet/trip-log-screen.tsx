@@ -39,12 +39,20 @@ export function TripLogScreen({ route }: RouteProps<'TripLog'>) {
       toolbar={<MonthPicker month={month} onChange={setMonth} />}
       footer={
         tripLog && (
-          <Button icon="share-outline" label={t('fleet.trips.export')} isLoading={share.isRunning} onPress={() => share.run(tripLog)} className="flex-1" />
+          <Button
+            icon="share-outline"
+            label={t('fleet.trips.export')}
+            isLoading={share.isRunning}
+            onPress={() => share.run(tripLog)}
+            className="flex-1"
+          />
         )
       }
     >
       <CardList
-        sections={[{ key: 'trips', items: (tripLog?.trips ?? []).map((trip) => ({ id: trip.bookingId, trip })) }]}
+        sections={[
+          { key: 'trips', items: (tripLog?.trips ?? []).map((trip) => ({ id: trip.bookingId, trip })) },
+        ]}
         header={tripLog && <TripLogSummary tripLog={tripLog} />}
         renderItem={({ trip }) => <TripRow trip={trip} />}
         empty={

@@ -15,11 +15,16 @@ export function useTripLog(vehicleId: string, month: Month) {
     queryKey: ['tripLog', vehicleId, month],
     meta: { topics: ['vehicle_booking'] },
     enabled: (query) => isOnline || query.state.status !== 'error',
-    queryFn: () => getData(api.GET('/vehicles/{id}/trips/{month}', { params: { path: { id: vehicleId, month } } })),
+    queryFn: () =>
+      getData(api.GET('/vehicles/{id}/trips/{month}', { params: { path: { id: vehicleId, month } } })),
   });
 }
 
 export async function shareTripLog(session: Session, { vehicle, month }: TripLog): Promise<void> {
   const bytes = await downloadBytes(session.send, `/vehicles/${vehicle.id}/trips/${month}/export`);
-  await session.device.shareFile({ name: `Fahrten_${month}_${vehicle.plate}.xlsx`, mimeType: mimeTypes.xlsx, bytes });
+  await session.device.shareFile({
+    name: `Fahrten_${month}_${vehicle.plate}.xlsx`,
+    mimeType: mimeTypes.xlsx,
+    bytes,
+  });
 }

@@ -53,12 +53,18 @@ export function useBookingForm(initialBooking: VehicleBooking, isRejected: boole
       form.setValue('vehicleId', availability.id);
       // Online the server decides, since the cache can lag behind a cancellation.
       if (!isOnline && isTrip && !isFree(availability))
-        throw new ApiError({ status: 409, code: 'vehicle_unavailable', detail: 'the cache holds an overlapping booking' });
+        throw new ApiError({
+          status: 409,
+          code: 'vehicle_unavailable',
+          detail: 'the cache holds an overlapping booking',
+        });
       const changed = { ...booking, ...slot, vehicleId: availability.id, purpose, status: 'booked' } as const;
       const result = await saveBooking(session, changed, isRejected);
       closeEditor();
       session.device.playHaptic('success');
-      const confirmation = t(isTrip ? 'fleet.editor.booked' : 'fleet.editor.blocked', { vehicle: availability.vehicle.label });
+      const confirmation = t(isTrip ? 'fleet.editor.booked' : 'fleet.editor.blocked', {
+        vehicle: availability.vehicle.label,
+      });
       showToast({ message: result === 'confirmed' ? confirmation : t('fleet.editor.queued') });
     },
     { showsErrorInPlace: true },

@@ -22,7 +22,10 @@ export function useVehicleSearch() {
   const slotErrorCode = getSlotErrorCode(slot, timeZone);
   const results = slotErrorCode
     ? []
-    : listAvailabilities(schedules.filter(({ vehicle }) => matchesFilter(vehicle, filter)), slot);
+    : listAvailabilities(
+        schedules.filter(({ vehicle }) => matchesFilter(vehicle, filter)),
+        slot,
+      );
   return {
     query,
     vehicles: schedules.map(({ vehicle }) => vehicle),

@@ -54,7 +54,10 @@ export function VehicleCard({ availability, slot, isSelected, onSelect }: Vehicl
           <View className="flex-1">
             <View className="flex-row flex-wrap items-center justify-between gap-x-2">
               <Text weight="bold">{getVehicleName(vehicle)}</Text>
-              <Pill tone={isAvailable ? 'primary' : 'neutral'} label={isAvailable ? t('fleet.find.available') : takenLabel} />
+              <Pill
+                tone={isAvailable ? 'primary' : 'neutral'}
+                label={isAvailable ? t('fleet.find.available') : takenLabel}
+              />
             </View>
             <Text variant="caption" color="foreground-muted">
               {joinParts(describeVehicle(t, vehicle), vehicle.location)}
@@ -68,7 +71,12 @@ export function VehicleCard({ availability, slot, isSelected, onSelect }: Vehicl
           </Text>
         )}
         <View className="gap-0.5 pr-10">
-          <Timeline scale={scale} bookings={bookings} slot={isSelected ? freeSlot : slot} isSelected={isSelected} />
+          <Timeline
+            scale={scale}
+            bookings={bookings}
+            slot={isSelected ? freeSlot : slot}
+            isSelected={isSelected}
+          />
           <TimelineTicks scale={scale} />
         </View>
       </Pressable>

@@ -19,10 +19,20 @@ export function VehicleEditorScreen({ route }: RouteProps<'VehicleEditor'>) {
   const [newId] = useState(useDevice().generateId);
   const query = useEditedRecord('vehicle', id);
   if (!id) {
-    const vehicle = { id: newId, orgId, label: '', plate: '', seats: DEFAULT_SEAT_COUNT, active: true, equipment: [], revision: 0 };
+    const vehicle = {
+      id: newId,
+      orgId,
+      label: '',
+      plate: '',
+      seats: DEFAULT_SEAT_COUNT,
+      active: true,
+      equipment: [],
+      revision: 0,
+    };
     return <VehicleForm vehicle={vehicle} isNew />;
   }
-  if (query.data?.record) return <VehicleForm vehicle={query.data.record} isRejected={query.data.isRejected} />;
+  if (query.data?.record)
+    return <VehicleForm vehicle={query.data.record} isRejected={query.data.isRejected} />;
   return (
     <Screen title={t('fleet.vehicle.edit')} leading="close">
       <QueryFallback query={query} />

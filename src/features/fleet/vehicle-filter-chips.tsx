@@ -35,7 +35,9 @@ export function VehicleFilterChips({ vehicles, filter, onChange }: VehicleFilter
           key={count}
           label={t('fleet.find.minimumSeats', { count })}
           isSelected={filter.minimumSeats === count}
-          onPress={() => onChange({ ...filter, minimumSeats: filter.minimumSeats === count ? undefined : count })}
+          onPress={() =>
+            onChange({ ...filter, minimumSeats: filter.minimumSeats === count ? undefined : count })
+          }
         />
       ))}
     </ChipRow>

@@ -12,13 +12,24 @@ import type { Day } from '@/lib/dates';
 
 import { EQUIPMENT, toggleEquipment } from './vehicle-rules';
 
-export function EquipmentField({ value, onChange }: { value: VehicleEquipment[]; onChange(value: VehicleEquipment[]): void }) {
+export function EquipmentField({
+  value,
+  onChange,
+}: {
+  value: VehicleEquipment[];
+  onChange(value: VehicleEquipment[]): void;
+}) {
   const { t } = useTranslation();
   return (
     <Field label={t('fleet.vehicle.equipment')}>
       <ChipRow>
         {EQUIPMENT.map((item) => (
-          <Chip key={item} label={t(`fleet.equipment.${item}`)} isSelected={value.includes(item)} onPress={() => onChange(toggleEquipment(value, item))} />
+          <Chip
+            key={item}
+            label={t(`fleet.equipment.${item}`)}
+            isSelected={value.includes(item)}
+            onPress={() => onChange(toggleEquipment(value, item))}
+          />
         ))}
       </ChipRow>
     </Field>
@@ -41,8 +52,23 @@ export function InspectionField({ value, onChange }: { value: Day; onChange(valu
         onPress={() => setIsOpen(true)}
         className="flex-1"
       />
-      {!!value && <IconButton icon="close" label={t('fleet.vehicle.removeInspection')} onPress={() => onChange('')} className="mb-0.5" />}
-      {isOpen && <DateTimePicker mode="date" label={label} value={value || format.today} onChange={onChange} onClose={() => setIsOpen(false)} />}
+      {!!value && (
+        <IconButton
+          icon="close"
+          label={t('fleet.vehicle.removeInspection')}
+          onPress={() => onChange('')}
+          className="mb-0.5"
+        />
+      )}
+      {isOpen && (
+        <DateTimePicker
+          mode="date"
+          label={label}
+          value={value || format.today}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </View>
   );
 }

@@ -79,22 +79,67 @@ export function VehicleForm({ vehicle: initialVehicle, isNew, isRejected = false
         />
       }
     >
-      <FormTextField control={control} name="label" label={t('fleet.vehicle.label')} maxLength={MAX_NAME_LENGTH} />
+      <FormTextField
+        control={control}
+        name="label"
+        label={t('fleet.vehicle.label')}
+        maxLength={MAX_NAME_LENGTH}
+      />
       <View className="flex-row gap-2.5">
-        <FormTextField control={control} name="plate" label={t('fleet.vehicle.plate')} autoCapitalize="characters" autoCorrect={false} maxLength={MAX_NAME_LENGTH} className="flex-[2]" />
-        <FormTextField control={control} name="seats" label={t('fleet.vehicle.seats')} inputMode="numeric" className="flex-1" />
+        <FormTextField
+          control={control}
+          name="plate"
+          label={t('fleet.vehicle.plate')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          maxLength={MAX_NAME_LENGTH}
+          className="flex-[2]"
+        />
+        <FormTextField
+          control={control}
+          name="seats"
+          label={t('fleet.vehicle.seats')}
+          inputMode="numeric"
+          className="flex-1"
+        />
       </View>
-      <FormTextField control={control} name="location" label={t('fleet.vehicle.location')} icon="location-outline" placeholder={t('common.optional')} />
-      <Controller control={control} name="equipment" render={({ field }) => <EquipmentField value={field.value} onChange={field.onChange} />} />
-      <Controller control={control} name="nextInspectionOn" render={({ field }) => <InspectionField value={field.value} onChange={field.onChange} />} />
-      <FormTextField control={control} name="initialOdometerKm" label={t('fleet.vehicle.initialOdometer')} icon="speedometer-outline" inputMode="numeric" placeholder={t('common.optional')} />
+      <FormTextField
+        control={control}
+        name="location"
+        label={t('fleet.vehicle.location')}
+        icon="location-outline"
+        placeholder={t('common.optional')}
+      />
+      <Controller
+        control={control}
+        name="equipment"
+        render={({ field }) => <EquipmentField value={field.value} onChange={field.onChange} />}
+      />
+      <Controller
+        control={control}
+        name="nextInspectionOn"
+        render={({ field }) => <InspectionField value={field.value} onChange={field.onChange} />}
+      />
+      <FormTextField
+        control={control}
+        name="initialOdometerKm"
+        label={t('fleet.vehicle.initialOdometer')}
+        icon="speedometer-outline"
+        inputMode="numeric"
+        placeholder={t('common.optional')}
+      />
       {!isNew && (
         <ListGroup>
           <Controller
             control={control}
             name="active"
             render={({ field }) => (
-              <SwitchRow label={t('fleet.vehicle.inService')} description={t('fleet.vehicle.inServiceHint')} value={field.value} onChange={field.onChange} />
+              <SwitchRow
+                label={t('fleet.vehicle.inService')}
+                description={t('fleet.vehicle.inServiceHint')}
+                value={field.value}
+                onChange={field.onChange}
+              />
             )}
           />
         </ListGroup>

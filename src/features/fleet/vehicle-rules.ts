@@ -6,7 +6,10 @@ export const EQUIPMENT: VehicleEquipment[] = ['child_seat', 'automatic', 'electr
 
 const INSPECTION_WARNING_DAYS = 30;
 
-export function toggleEquipment(equipment: VehicleEquipment[], toggled: VehicleEquipment): VehicleEquipment[] {
+export function toggleEquipment(
+  equipment: VehicleEquipment[],
+  toggled: VehicleEquipment,
+): VehicleEquipment[] {
   return EQUIPMENT.filter((item) => equipment.includes(item) !== (item === toggled));
 }
 

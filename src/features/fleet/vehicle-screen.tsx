@@ -34,7 +34,11 @@ export function VehicleScreen({ route }: RouteProps<'Vehicle'>) {
   const vehicle = query.data;
 
   function openBookingEditor(kind: 'trip' | 'maintenance') {
-    navigate('VehicleBookingEditor', { kind, vehicleId: id, ...getDefaultSlot(device.getNow(), timeZone, day) });
+    navigate('VehicleBookingEditor', {
+      kind,
+      vehicleId: id,
+      ...getDefaultSlot(device.getNow(), timeZone, day),
+    });
   }
 
   if (!vehicle) {
@@ -48,16 +52,40 @@ export function VehicleScreen({ route }: RouteProps<'Vehicle'>) {
     <Screen
       title={getVehicleName(vehicle)}
       isRefreshable
-      actions={isCoordinator && <IconButton icon="create-outline" label={t('fleet.vehicle.edit')} onPress={() => navigate('VehicleEditor', { id })} />}
-      footer={vehicle.active && <Button label={t('fleet.find.book', { vehicle: vehicle.label })} onPress={() => openBookingEditor('trip')} className="flex-1" />}
+      actions={
+        isCoordinator && (
+          <IconButton
+            icon="create-outline"
+            label={t('fleet.vehicle.edit')}
+            onPress={() => navigate('VehicleEditor', { id })}
+          />
+        )
+      }
+      footer={
+        vehicle.active && (
+          <Button
+            label={t('fleet.find.book', { vehicle: vehicle.label })}
+            onPress={() => openBookingEditor('trip')}
+            className="flex-1"
+          />
+        )
+      }
     >
       <VehicleFacts vehicle={vehicle} />
       {isCoordinator && (
         <ListGroup>
           {vehicle.active && (
-            <ListItem leading={<IconTile icon="construct-outline" tone="warning" size={34} />} title={t('fleet.editor.maintenance')} onPress={() => openBookingEditor('maintenance')} />
+            <ListItem
+              leading={<IconTile icon="construct-outline" tone="warning" size={34} />}
+              title={t('fleet.editor.maintenance')}
+              onPress={() => openBookingEditor('maintenance')}
+            />
           )}
-          <ListItem leading={<IconTile icon="speedometer-outline" tone="info" size={34} />} title={t('fleet.trips.title')} onPress={() => navigate('TripLog', { vehicleId: id })} />
+          <ListItem
+            leading={<IconTile icon="speedometer-outline" tone="info" size={34} />}
+            title={t('fleet.trips.title')}
+            onPress={() => navigate('TripLog', { vehicleId: id })}
+          />
         </ListGroup>
       )}
       <VehicleWeek vehicleId={id} selectedDay={day} onSelectDay={setDay} />
@@ -76,7 +104,10 @@ function VehicleFacts({ vehicle }: { vehicle: Vehicle }) {
       {!!location && <Fact icon="location-outline" text={location} />}
       {odometerKm !== undefined && <Fact icon="speedometer-outline" text={formatKm(odometerKm)} />}
       {!!nextInspectionOn && (
-        <Fact icon="shield-checkmark-outline" text={t('fleet.vehicle.inspectionOn', { date: format.formatDay(nextInspectionOn, 'numeric') })} />
+        <Fact
+          icon="shield-checkmark-outline"
+          text={t('fleet.vehicle.inspectionOn', { date: format.formatDay(nextInspectionOn, 'numeric') })}
+        />
       )}
       <VehicleWarningPill vehicle={vehicle} />
     </Card>

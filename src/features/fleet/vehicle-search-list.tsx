@@ -35,7 +35,11 @@ export function VehicleSearchList({ search }: { search: VehicleSearch }) {
       header={
         hasVehicles && (
           <>
-            <SlotFields slot={slot} onChange={search.setSlot} error={slotErrorCode ? t(`errors.${slotErrorCode}`) : undefined} />
+            <SlotFields
+              slot={slot}
+              onChange={search.setSlot}
+              error={slotErrorCode ? t(`errors.${slotErrorCode}`) : undefined}
+            />
             <VehicleFilterChips vehicles={vehicles} filter={search.filter} onChange={search.setFilter} />
           </>
         )

@@ -5,7 +5,6 @@ import { joinParts } from '@/i18n/format';
 
 import { EQUIPMENT } from './vehicle-rules';
 
-
 export function getVehicleName(vehicle: Vehicle): string {
   return joinParts(vehicle.label, vehicle.plate);
 }

@@ -6,7 +6,11 @@ import { useFormat } from '@/i18n/use-format';
 
 import { getVehicleWarning } from './vehicle-rules';
 
-const tonesByWarning = { retired: 'neutral', inspectionOverdue: 'danger', inspectionSoon: 'warning' } as const;
+const tonesByWarning = {
+  retired: 'neutral',
+  inspectionOverdue: 'danger',
+  inspectionSoon: 'warning',
+} as const;
 
 /** Renders nothing for a vehicle in service whose inspection is not near. */
 export function VehicleWarningPill({ vehicle }: { vehicle: Vehicle }) {

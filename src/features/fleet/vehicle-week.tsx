@@ -33,18 +33,29 @@ export function VehicleWeek({ vehicleId, selectedDay, onSelectDay }: VehicleWeek
   const week = getDayRange(firstDay, lastDay, timeZone);
   const filter = { parentId: vehicleId, status: 'booked', endsAfter: week.start, startsBefore: week.end };
   const bookings = useRecords('vehicle_booking', filter).data ?? [];
-  const listBookings = (day: Day) => bookings.filter((booking) => doRangesOverlap(booking, getDayRange(day, day, timeZone)));
+  const listBookings = (day: Day) =>
+    bookings.filter((booking) => doRangesOverlap(booking, getDayRange(day, day, timeZone)));
   const selectedBookings = listBookings(selectedDay);
 
   return (
     <>
       <Card className="gap-1">
         <View className="-mx-2 -mt-2 flex-row items-center">
-          <IconButton variant="ghost" icon="chevron-back" label={t('fleet.vehicle.previousWeek')} onPress={() => onSelectDay(addDays(selectedDay, -7))} />
+          <IconButton
+            variant="ghost"
+            icon="chevron-back"
+            label={t('fleet.vehicle.previousWeek')}
+            onPress={() => onSelectDay(addDays(selectedDay, -7))}
+          />
           <Text aria-live="polite" weight="heavy" className="flex-1 text-center">
             {format.formatDayRange(firstDay, lastDay)}
           </Text>
-          <IconButton variant="ghost" icon="chevron-forward" label={t('fleet.vehicle.nextWeek')} onPress={() => onSelectDay(addDays(selectedDay, 7))} />
+          <IconButton
+            variant="ghost"
+            icon="chevron-forward"
+            label={t('fleet.vehicle.nextWeek')}
+            onPress={() => onSelectDay(addDays(selectedDay, 7))}
+          />
         </View>
         <View className="-mx-2">
           {listDays(firstDay, lastDay).map((day) => (
@@ -59,7 +70,13 @@ export function VehicleWeek({ vehicleId, selectedDay, onSelectDay }: VehicleWeek
                 day === selectedDay ? 'border-primary' : 'border-transparent',
               )}
             >
-              <Text variant="caption" weight="bold" color={day === format.today ? 'primary' : 'foreground'} maxFontSizeMultiplier={1.2} className="w-16">
+              <Text
+                variant="caption"
+                weight="bold"
+                color={day === format.today ? 'primary' : 'foreground'}
+                maxFontSizeMultiplier={1.2}
+                className="w-16"
+              >
                 {format.formatDay(day, 'weekdayAbbreviation')} {Number(day.slice(8))}
               </Text>
               <View className="flex-1">

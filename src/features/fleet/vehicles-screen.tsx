@@ -32,7 +32,12 @@ export function VehiclesScreen() {
       layout="fill"
       footer={
         vehicles.length > 0 && (
-          <Button icon="add" label={t('fleet.vehicle.add')} onPress={() => navigate('VehicleEditor')} className="flex-1" />
+          <Button
+            icon="add"
+            label={t('fleet.vehicle.add')}
+            onPress={() => navigate('VehicleEditor')}
+            className="flex-1"
+          />
         )
       }
     >
@@ -68,7 +73,9 @@ function VehicleRow({ vehicle }: { vehicle: Cached<'vehicle'> }) {
       title={getVehicleName(vehicle)}
       subtitle={joinParts(
         odometerKm !== undefined && formatKm(odometerKm),
-        active && nextInspectionOn && t('fleet.vehicle.inspectionOn', { date: format.formatDay(nextInspectionOn, 'numeric') }),
+        active &&
+          nextInspectionOn &&
+          t('fleet.vehicle.inspectionOn', { date: format.formatDay(nextInspectionOn, 'numeric') }),
       )}
       trailing={vehicle.isPending && <PendingMark />}
       onPress={() => navigate('Vehicle', { id: vehicle.id })}
