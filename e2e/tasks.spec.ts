@@ -1,6 +1,9 @@
 import { expect, queryServerDatabase, test } from './support/fixtures';
 
-test('a coordinator assigns a task, and the caseworker checks it off', async ({ organisation, openPhone }) => {
+test('a coordinator assigns a task, and the caseworker checks it off', async ({
+  organisation,
+  openPhone,
+}) => {
   const caseworker = await organisation.createUser();
   const coordinator = await organisation.createUser('coordinator', { displayName: 'Marek Hoffmann' });
   const client = await organisation.createClient([caseworker]);
@@ -18,5 +21,7 @@ test('a coordinator assigns a task, and the caseworker checks it off', async ({ 
 
   await coordinatorPhone.tapTab('Done');
   await expect(coordinatorPhone.page.getByRole('checkbox', { name: 'Send progress report' })).toBeChecked();
-  expect(await queryServerDatabase('SELECT user_id FROM tasks WHERE client_id = $1', [client.id])).toEqual([{ user_id: caseworker.id }]);
+  expect(await queryServerDatabase('SELECT user_id FROM tasks WHERE client_id = $1', [client.id])).toEqual([
+    { user_id: caseworker.id },
+  ]);
 });

@@ -17,7 +17,17 @@ export function buildSlot(start: ClockTime, end: ClockTime, day = '2027-01-15'):
 }
 
 export function buildVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
-  return { id: TEST_VEHICLE_ID, orgId: TEST_ORG_ID, label: 'Polo', plate: 'KS-LH 204', seats: 5, active: true, equipment: [], revision: 1, ...overrides };
+  return {
+    id: TEST_VEHICLE_ID,
+    orgId: TEST_ORG_ID,
+    label: 'Polo',
+    plate: 'KS-LH 204',
+    seats: 5,
+    active: true,
+    equipment: [],
+    revision: 1,
+    ...overrides,
+  };
 }
 
 export function buildBooking(overrides: Partial<VehicleBooking> = {}): VehicleBooking {

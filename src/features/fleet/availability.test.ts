@@ -30,8 +30,12 @@ describe('findFreeSlot', () => {
       fc.property(bookedHours, fc.nat(23), fc.integer({ min: 1, max: 5 }), (hours, startHour, hourCount) => {
         const bookings = hours.map((hour) => ({ start: getHour(hour), end: getHour(hour + 1) }));
         const slot = { start: getHour(startHour), end: getHour(startHour + hourCount) };
-        const candidates = Array.from({ length: 25 }, (_, delay) => moveSlot(slot, getHour(startHour + delay)));
-        const expected = candidates.find((candidate) => !bookings.some((booking) => doRangesOverlap(booking, candidate)));
+        const candidates = Array.from({ length: 25 }, (_, delay) =>
+          moveSlot(slot, getHour(startHour + delay)),
+        );
+        const expected = candidates.find(
+          (candidate) => !bookings.some((booking) => doRangesOverlap(booking, candidate)),
+        );
 
         expect(findFreeSlot(bookings, slot)).toEqual(expected);
       }),
@@ -71,7 +75,9 @@ describe('matchesFilter', () => {
 
 describe('listExtensionMinutes', () => {
   it('stops at the next booking', () => {
-    expect(listExtensionMinutes(buildSlot('10:00', '12:00'), buildSlot('12:45', '14:00'), TIME_ZONE)).toEqual([30, 45]);
+    expect(listExtensionMinutes(buildSlot('10:00', '12:00'), buildSlot('12:45', '14:00'), TIME_ZONE)).toEqual(
+      [30, 45],
+    );
   });
 
   it('stops at 7 days', () => {

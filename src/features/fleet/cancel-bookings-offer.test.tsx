@@ -10,7 +10,9 @@ import { CancelBookingsOffer, type BookingScope } from './cancel-bookings-offer'
 
 /** Returns the ids of the bookings that the offer cancelled. */
 async function acceptOffer(bookings: VehicleBooking[], scope: BookingScope): Promise<string[]> {
-  const session = await createTestSession({ records: { vehicle: [buildVehicle()], vehicle_booking: bookings } });
+  const session = await createTestSession({
+    records: { vehicle: [buildVehicle()], vehicle_booking: bookings },
+  });
   renderWithSession(session, <CancelBookingsOffer {...scope} />);
   fireEvent.press(await screen.findByText('Cancel booking'));
   await screen.findByText('Booking cancelled');
@@ -21,7 +23,9 @@ describe('CancelBookingsOffer', () => {
   it('cancels only the booking of the assignment', async () => {
     const linked = buildBooking({ assignmentId: 'assignment' });
 
-    const cancelledIds = await acceptOffer([linked, buildBooking(buildSlot('13:00', '14:00'))], { assignmentId: 'assignment' });
+    const cancelledIds = await acceptOffer([linked, buildBooking(buildSlot('13:00', '14:00'))], {
+      assignmentId: 'assignment',
+    });
 
     expect(cancelledIds).toEqual([linked.id]);
   });
@@ -35,7 +39,10 @@ describe('CancelBookingsOffer', () => {
       buildBooking(buildSlot('10:00', '12:00', '2027-01-16')),
     ];
 
-    const cancelledIds = await acceptOffer([own, ...others], { from: '2027-01-13T23:00:00Z', until: '2027-01-15T23:00:00Z' });
+    const cancelledIds = await acceptOffer([own, ...others], {
+      from: '2027-01-13T23:00:00Z',
+      until: '2027-01-15T23:00:00Z',
+    });
 
     expect(cancelledIds).toEqual([own.id]);
   });

@@ -4,11 +4,14 @@ import readingCases from '../../../server/testdata/rules/odometer-reading.json';
 import { getOdometerBounds, getOdometerErrorCode, parseKilometres } from './odometer';
 
 describe('getOdometerErrorCode', () => {
-  it.each(readingCases)('agrees with the server for $name', ({ odometerKm, previousKm, nextKm, expectedCode }) => {
-    const bounds = { previousKm: previousKm ?? undefined, nextKm: nextKm ?? undefined };
+  it.each(readingCases)(
+    'agrees with the server for $name',
+    ({ odometerKm, previousKm, nextKm, expectedCode }) => {
+      const bounds = { previousKm: previousKm ?? undefined, nextKm: nextKm ?? undefined };
 
-    expect(getOdometerErrorCode(odometerKm, bounds)).toBe(expectedCode);
-  });
+      expect(getOdometerErrorCode(odometerKm, bounds)).toBe(expectedCode);
+    },
+  );
 });
 
 describe('getOdometerBounds', () => {
@@ -17,15 +20,23 @@ describe('getOdometerBounds', () => {
   const laterTrip = buildBooking({ ...buildSlot('13:00', '14:00'), odometerKm: 48_090 });
 
   it('uses the vehicle’s reading when the cache holds no earlier trip', () => {
-    expect(getOdometerBounds(buildVehicle({ odometerKm: 48_000 }), [trip], trip)).toEqual({ previousKm: 48_000 });
+    expect(getOdometerBounds(buildVehicle({ odometerKm: 48_000 }), [trip], trip)).toEqual({
+      previousKm: 48_000,
+    });
   });
 
   it('prefers an unsent earlier return to the vehicle’s reading', () => {
-    expect(getOdometerBounds(buildVehicle({ odometerKm: 48_000 }), [earlierTrip, trip], trip)).toEqual({ previousKm: 48_010 });
+    expect(getOdometerBounds(buildVehicle({ odometerKm: 48_000 }), [earlierTrip, trip], trip)).toEqual({
+      previousKm: 48_010,
+    });
   });
 
   it('places a late return between its neighbours', () => {
-    const bounds = getOdometerBounds(buildVehicle({ odometerKm: 48_090 }), [earlierTrip, trip, laterTrip], trip);
+    const bounds = getOdometerBounds(
+      buildVehicle({ odometerKm: 48_090 }),
+      [earlierTrip, trip, laterTrip],
+      trip,
+    );
 
     expect(bounds).toEqual({ previousKm: 48_010, nextKm: 48_090 });
   });
@@ -33,7 +44,11 @@ describe('getOdometerBounds', () => {
   it('does not bound a correction by the reading that it corrects', () => {
     const returnedTrip = { ...trip, odometerKm: 48_420 };
 
-    const bounds = getOdometerBounds(buildVehicle({ odometerKm: 48_420 }), [earlierTrip, returnedTrip], returnedTrip);
+    const bounds = getOdometerBounds(
+      buildVehicle({ odometerKm: 48_420 }),
+      [earlierTrip, returnedTrip],
+      returnedTrip,
+    );
 
     expect(bounds).toEqual({ previousKm: 48_010 });
   });

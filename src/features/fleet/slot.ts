@@ -21,7 +21,11 @@ const DEFAULT_MINUTES = 120;
 const DEFAULT_START_TIME = '09:00';
 const START_STEP_MS = 15 * MINUTE_MS;
 
-export function getSlotErrorCode(slot: Slot, timeZone: string, hasLengthLimit = true): 'invalid_time_range' | 'booking_too_long' | null {
+export function getSlotErrorCode(
+  slot: Slot,
+  timeZone: string,
+  hasLengthLimit = true,
+): 'invalid_time_range' | 'booking_too_long' | null {
   if (getEpochMs(slot.end) <= getEpochMs(slot.start)) return 'invalid_time_range';
   const lastDay = addDays(getDay(slot.start, timeZone), MAX_TRIP_DAYS);
   const latestEnd = getInstant(lastDay, getClockTime(slot.start, timeZone), timeZone);

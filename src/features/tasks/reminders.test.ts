@@ -11,10 +11,22 @@ describe('scheduleTaskReminders', () => {
     const notifications = createTestNotifications();
     const task = buildTask({ title: 'Call Mia’s school', dueAt: DUE_AT });
 
-    await scheduleTaskReminders(notifications, [buildTask({ dueAt: '2027-01-14T08:00:00Z' }), task, buildTask()], NOW, 'Due');
+    await scheduleTaskReminders(
+      notifications,
+      [buildTask({ dueAt: '2027-01-14T08:00:00Z' }), task, buildTask()],
+      NOW,
+      'Due',
+    );
 
     expect([...notifications.scheduledById.values()]).toEqual([
-      { time: new Date(DUE_AT), notification: { id: `task-due-${task.id}`, title: 'Due', data: { entity: 'task', recordId: task.id } } },
+      {
+        time: new Date(DUE_AT),
+        notification: {
+          id: `task-due-${task.id}`,
+          title: 'Due',
+          data: { entity: 'task', recordId: task.id },
+        },
+      },
     ]);
   });
 
@@ -31,7 +43,12 @@ describe('scheduleTaskReminders', () => {
   it('stays below the phone’s limit', async () => {
     const notifications = createTestNotifications();
 
-    await scheduleTaskReminders(notifications, Array.from({ length: 100 }, () => buildTask({ dueAt: DUE_AT })), NOW, 'Due');
+    await scheduleTaskReminders(
+      notifications,
+      Array.from({ length: 100 }, () => buildTask({ dueAt: DUE_AT })),
+      NOW,
+      'Due',
+    );
 
     expect(notifications.scheduledById.size).toBe(MAX_REMINDER_COUNT);
   });

@@ -19,7 +19,9 @@ describe('getDueGroup', () => {
 
 describe('sortByDueDate', () => {
   it('puts undated tasks last', () => {
-    const [undated, late, early] = [undefined, '2027-02-01T08:00:00Z', '2027-01-15T08:00:00Z'].map((dueAt) => buildTask({ dueAt }));
+    const [undated, late, early] = [undefined, '2027-02-01T08:00:00Z', '2027-01-15T08:00:00Z'].map((dueAt) =>
+      buildTask({ dueAt }),
+    );
 
     expect(sortByDueDate([undated!, late!, early!])).toEqual([early, late, undated]);
   });
