@@ -4,19 +4,10 @@ import path from 'node:path';
 
 import serveStatic from 'serve-handler';
 
-import {
-  buildServer,
-  createDatabaseIfMissing,
-  dropDatabase,
-  findFreePort,
-  generateKeys,
-  getDatabaseUrl,
-  runCommand,
-  startServer,
-  workDirectory,
-} from '../../dev/scripts/backend';
+import { buildServer, findFreePort, workDirectory } from '../../dev/scripts/backend';
 import { exportPreview, previewOutputDirectory } from '../../dev/scripts/expo';
 import { getMailEnvironment, startMailSink } from '../../dev/scripts/mail-sink';
+import { startTemporaryServer } from '../../dev/scripts/temporary-server';
 import { seedDatabase } from '../../dev/seed';
 
 /** Starts the real server on a new database and serves the preview's production build. */
@@ -25,24 +16,11 @@ export default async function setUpEnvironment() {
   // REUSE_PREVIEW saves the export while only tests change.
   if (!process.env.REUSE_PREVIEW) exportPreview();
 
-  const databaseUrl = getDatabaseUrl(`fallbuch_e2e_${process.pid}`);
-  const address = `127.0.0.1:${await findFreePort()}`;
-  const apiUrl = `http://${address}`;
-  const fileDirectory = path.join(workDirectory, `e2e-files-${process.pid}`);
   const mailPort = await findFreePort();
   const mailPath = path.join(workDirectory, `e2e-mail-${process.pid}.jsonl`);
   writeFileSync(mailPath, '');
   const mailSink = startMailSink(mailPort, (mail) => appendFileSync(mailPath, `${JSON.stringify(mail)}\n`));
-  const environment = {
-    ...getMailEnvironment(mailPort),
-    ...(await generateKeys()),
-    DATABASE_URL: databaseUrl,
-    LISTEN_ADDRESS: address,
-    FILE_DIRECTORY: fileDirectory,
-  };
-  await createDatabaseIfMissing(databaseUrl);
-  await runCommand(environment, 'migrate');
-  const server = await startServer(environment, apiUrl, path.join(workDirectory, 'e2e-server.log'));
+  const server = await startTemporaryServer('e2e', getMailEnvironment(mailPort));
 
   const previewPort = await findFreePort();
   const preview = createServer(
@@ -50,9 +28,9 @@ export default async function setUpEnvironment() {
   );
   preview.listen(previewPort, '127.0.0.1');
   Object.assign(process.env, {
-    E2E_API_URL: apiUrl,
+    E2E_API_URL: server.apiUrl,
+    E2E_DATABASE_URL: server.databaseUrl,
     E2E_MAIL_PATH: mailPath,
-    E2E_DATABASE_URL: databaseUrl,
     E2E_PREVIEW_URL: `http://127.0.0.1:${previewPort}`,
   });
 
@@ -60,13 +38,11 @@ export default async function setUpEnvironment() {
     preview.close();
     mailSink.close();
     rmSync(mailPath);
-    server.kill('SIGKILL');
-    await dropDatabase(databaseUrl);
-    rmSync(fileDirectory, { recursive: true, force: true });
+    await server.stop();
   }
 
   try {
-    if (process.argv.includes('--project=screenshots')) await seedDatabase({ apiUrl, databaseUrl });
+    if (process.argv.includes('--project=screenshots')) await seedDatabase(server);
   } catch (error) {
     await tearDownEnvironment();
     throw error;

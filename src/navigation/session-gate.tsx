@@ -62,7 +62,13 @@ export function SessionGate() {
 }
 
 function SignedInApp({ session, startsLocked }: { session: Session; startsLocked: boolean }) {
-  useEffect(() => session.sync.start(), [session]);
+  useEffect(() => {
+    session.sync.start();
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') session.sync.resume();
+    });
+    return () => subscription.remove();
+  }, [session]);
   return (
     <SessionProvider session={session}>
       <FormatProvider>

@@ -1,5 +1,3 @@
-import { AppState } from 'react-native';
-
 import { MINUTE_MS } from '@/lib/dates';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import { createSingleFlight } from '@/lib/single-flight';
@@ -25,8 +23,10 @@ export interface SyncEngine {
   requestSync(): void;
   /** Called after each complete pull. */
   subscribeToPulls(listener: () => void): Unsubscribe;
-  /** Syncs on its own from now on: on socket events, on reconnect and on return to the foreground. */
+  /** Syncs on its own from now on: on socket events, on reconnect and every 5 minutes. */
   start(): void;
+  /** For the return to the foreground: a suspended app's socket can be dead without having closed. */
+  resume(): void;
   /** Final. */
   stop(): void;
 }
@@ -99,21 +99,22 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     );
   }
 
+  const requestPurge = () => void purgeWhileOffline().catch(ignoreFailure);
+
+  function resume(): void {
+    if (state !== 'started') return;
+    requestPurge();
+    reconnect();
+  }
+
   function start(): void {
     if (state !== 'manual') return;
     state = 'started';
-    const requestPurge = () => void purgeWhileOffline().catch(ignoreFailure);
     const pollTimer = setInterval(requestSync, POLL_INTERVAL_MS);
     const purgeTimer = setInterval(requestPurge, MINUTE_MS);
-    const appState = AppState.addEventListener('change', (nextState) => {
-      if (nextState !== 'active') return;
-      requestPurge();
-      reconnect();
-    });
     cleanups = [
       () => clearInterval(pollTimer),
       () => clearInterval(purgeTimer),
-      () => appState.remove(),
       context.status.subscribe((status, previous) => {
         if (previous.isOnline && !status.isOnline) requestPurge();
       }),
@@ -131,5 +132,14 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     disconnectSocket?.();
   }
 
-  return { sendRequests, sendUploads, syncNow, requestSync, subscribeToPulls: pulls.subscribe, start, stop };
+  return {
+    sendRequests,
+    sendUploads,
+    syncNow,
+    requestSync,
+    subscribeToPulls: pulls.subscribe,
+    start,
+    resume,
+    stop,
+  };
 }

@@ -2,25 +2,17 @@ import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { createElement } from 'react';
 import { TextInput } from 'react-native';
 
-import type { DateTimePickerProps, DeviceServices, KeyValueStorage } from '@/device/types';
+import type { DateTimePickerProps, DeviceServices } from '@/device/types';
 
 import { createTestBackground } from './test-background';
 import { createTestMedia } from './test-media';
 import { createTestNetwork } from './test-network';
 import { createTestNotifications } from './test-notifications';
+import { createTestStorage } from './test-storage';
 import { createTestVault } from './test-vault';
 
 /** Thursday, 14 January 2027, 12:00 in Berlin. */
 export const TEST_NOW = '2027-01-14T11:00:00Z';
-
-function createStorage(): KeyValueStorage {
-  const valuesByKey = new Map<string, string>();
-  return {
-    get: async (key) => valuesByKey.get(key) ?? null,
-    set: async (key, value) => void valuesByKey.set(key, value),
-    remove: async (key) => void valuesByKey.delete(key),
-  };
-}
 
 /** Tests set a value with `fireEvent.changeText(screen.getByTestId('date-time-picker'), '09:30')`. */
 function TestDateTimePicker({ onChange, onClose }: DateTimePickerProps) {
@@ -42,8 +34,8 @@ export function createTestDevice(initialNow = TEST_NOW) {
     generateId: (): string => randomUUID(),
     generateKey: () => randomBytes(32).toString('hex'),
     hashText: async (text: string) => createHash('sha256').update(text).digest('hex'),
-    secureStorage: createStorage(),
-    preferenceStorage: createStorage(),
+    secureStorage: createTestStorage(),
+    preferenceStorage: createTestStorage(),
     vault: createTestVault(),
     network: createTestNetwork(),
     biometrics: {
