@@ -50,7 +50,7 @@ export async function seedStatements(context: SeedContext): Promise<void> {
 
   const visitMonths = new Set(context.visits.map((visit) => visit.day.slice(0, 7)));
   for (const month of [...visitMonths].filter((candidate) => candidate < previousMonth)) {
-    await Promise.all([jana, aylin, tobias, marek].map((user) => submitMonth(user, month)));
+    await Promise.all(Object.values(context.users).map((user) => submitMonth(user, month)));
     await lockMonth(month);
   }
   if (march === previousMonth || !visitMonths.has(march)) {

@@ -30,13 +30,11 @@ export function ClientTotalRow({ total, maxMinutes, month }: ClientTotalRowProps
       role={client && 'button'}
       disabled={!client}
       onPress={() => client && navigate('ServiceRecord', { clientId: client.id, month })}
-      className="min-h-14 justify-center gap-1.5 px-4 py-3 active:bg-surface-muted"
+      className="min-h-14 justify-center gap-1.5 px-4 py-2.5 active:bg-surface-muted"
     >
       <View className="flex-row items-center gap-2">
-        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
-          <Text weight="bold" className="shrink">
-            {title}
-          </Text>
+        <View className="flex-1">
+          <Text weight="bold">{title}</Text>
           {!!total.clientId && total.billableMinutes !== total.totalMinutes && (
             <Text variant="small" color="foreground-muted" isTabular>
               {t('statements.billable', { duration: formatDuration(total.billableMinutes) })}

@@ -14,10 +14,11 @@ interface HoursCardProps {
   fraction: number;
   /** Explains the bar. */
   caption: string;
-  note?: string;
+  /** Further lines. Empty ones are left out. */
+  notes?: (string | false | undefined)[];
 }
 
-export function HoursCard({ label, minutes, status, fraction, caption, note }: HoursCardProps) {
+export function HoursCard({ label, minutes, status, fraction, caption, notes = [] }: HoursCardProps) {
   return (
     <HeroCard className="gap-2.5">
       <View className="flex-row flex-wrap items-start justify-between gap-x-3">
@@ -32,16 +33,9 @@ export function HoursCard({ label, minutes, status, fraction, caption, note }: H
         {status}
       </View>
       <ProgressBar isOnHero fraction={fraction} label={caption} />
-      <View>
-        <Text variant="caption" color="on-hero-muted" isTabular>
-          {caption}
-        </Text>
-        {!!note && (
-          <Text variant="caption" color="on-hero-muted">
-            {note}
-          </Text>
-        )}
-      </View>
+      <Text variant="caption" color="on-hero-muted" isTabular>
+        {[caption, ...notes].filter(Boolean).join('\n')}
+      </Text>
     </HeroCard>
   );
 }

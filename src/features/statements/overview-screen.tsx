@@ -13,6 +13,7 @@ import { getArchiveExport, listEntryExports } from './exports';
 import { LockAllButton } from './manager-actions';
 import { MonthPicker } from './month-picker';
 import { useStoredStatements } from './queries';
+import { useStatementOverview } from './server-queries';
 import { ServiceRecordList } from './service-record-list';
 import { StaffStatementList } from './staff-statement-list';
 
@@ -26,6 +27,8 @@ export function OverviewScreen({ route }: RouteProps<'StatementOverview'>) {
   const [month, setMonth] = useState(route.params?.month ?? addMonths(today.slice(0, 7), -1));
   const [tab, setTab] = useState<Tab>('staff');
   const [isExporting, setIsExporting] = useState(false);
+  const overviewQuery = useStatementOverview(month);
+  const hasHours = overviewQuery.data?.items.some(({ totalMinutes }) => totalMinutes > 0) ?? false;
   const storedStatements = useStoredStatements(month).data ?? [];
   const submittedUserIds = storedStatements
     .filter(({ status }) => status === 'submitted')
@@ -46,6 +49,7 @@ export function OverviewScreen({ route }: RouteProps<'StatementOverview'>) {
         <IconButton
           icon="share-outline"
           label={t('statements.export')}
+          isDisabled={!hasHours}
           onPress={() => setIsExporting(true)}
         />
       }
@@ -55,18 +59,25 @@ export function OverviewScreen({ route }: RouteProps<'StatementOverview'>) {
         tab === 'staff' && submittedUserIds.length > 0 ? (
           <LockAllButton month={month} userIds={submittedUserIds} />
         ) : (
-          <Button
-            label={t('statements.exportMonth')}
-            icon="share-outline"
-            variant={tab === 'staff' ? 'secondary' : 'primary'}
-            onPress={() => setIsExporting(true)}
-            className="flex-1"
-          />
+          hasHours && (
+            <Button
+              label={t('statements.exportMonth')}
+              icon="share-outline"
+              variant={tab === 'staff' ? 'secondary' : 'primary'}
+              onPress={() => setIsExporting(true)}
+              className="flex-1"
+            />
+          )
         )
       }
     >
       {tab === 'staff' ? (
-        <StaffStatementList month={month} storedStatements={storedStatements} header={tabControl} />
+        <StaffStatementList
+          month={month}
+          query={overviewQuery}
+          storedStatements={storedStatements}
+          header={tabControl}
+        />
       ) : (
         <ServiceRecordList month={month} header={tabControl} />
       )}

@@ -47,11 +47,10 @@ export function ServiceRecordList({ month, header }: { month: Month; header: Rea
               minutes={records.reduce((sum, record) => sum + record.billableMinutes, 0)}
               fraction={finalCount / records.length}
               caption={t('statements.readyShare', { finalCount, totalCount: records.length })}
-              note={
-                overQuotaMinutes > 0
-                  ? t('statements.overQuota', { duration: formatDuration(overQuotaMinutes) })
-                  : undefined
-              }
+              notes={[
+                overQuotaMinutes > 0 &&
+                  t('statements.overQuota', { duration: formatDuration(overQuotaMinutes) }),
+              ]}
             />
           )}
         </>

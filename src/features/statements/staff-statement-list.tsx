@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MonthStatement, StatementStatus } from '@/api/schema';
+import type { MonthStatement, MonthStatementList, StatementStatus } from '@/api/schema';
 import { Avatar } from '@/components/avatar';
 import { CardList } from '@/components/card-list';
 import { ListItem } from '@/components/list-item';
@@ -19,7 +20,6 @@ import type { Tone } from '@/theme/tokens';
 
 import { HoursCard } from './hours-card';
 import { LockHint } from './manager-actions';
-import { useStatementOverview } from './server-queries';
 
 const groups: { status: StatementStatus; tone: Tone }[] = [
   { status: 'submitted', tone: 'info' },
@@ -29,14 +29,14 @@ const groups: { status: StatementStatus; tone: Tone }[] = [
 
 interface StaffStatementListProps {
   month: Month;
+  query: UseQueryResult<MonthStatementList>;
   /** From the cache, which shows a change before the list has reloaded. */
   storedStatements: MonthStatement[];
   header: ReactNode;
 }
 
-export function StaffStatementList({ month, storedStatements, header }: StaffStatementListProps) {
+export function StaffStatementList({ month, query, storedStatements, header }: StaffStatementListProps) {
   const { t } = useTranslation();
-  const query = useStatementOverview(month);
   const storedByUser = new Map(storedStatements.map((statement) => [statement.userId, statement]));
   const statements = (query.data?.items ?? []).map(
     (statement) => storedByUser.get(statement.userId) ?? statement,

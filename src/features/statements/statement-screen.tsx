@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '@/components/button';
-import { EmptyState } from '@/components/empty-state';
 import { QueryFallback } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import type { RouteProps } from '@/components/screen-definitions';
@@ -17,6 +16,7 @@ import { listEntryExports } from './exports';
 import { LockHint, ManagerActions } from './manager-actions';
 import { MonthPicker } from './month-picker';
 import type { StatementKey } from './mutations';
+import { NoHours } from './no-hours';
 import { getEntryFilter, useDueStatements, useStatement } from './queries';
 import { useStatementDetail } from './server-queries';
 import { StatementList } from './statement-list';
@@ -113,21 +113,7 @@ export function Statement({ userId, month: initialMonth }: StatementKey) {
         }
         empty={
           <QueryFallback query={isOwn ? ownEntriesQuery : detailQuery}>
-            <EmptyState
-              isCompact
-              icon="time-outline"
-              title={t('statements.emptyTitle')}
-              message={t('statements.emptyMessage')}
-              action={
-                isOwn && status === 'open'
-                  ? {
-                      label: t('statements.addTime'),
-                      icon: 'add',
-                      onPress: () => navigate('TimeEntryEditor'),
-                    }
-                  : undefined
-              }
-            />
+            <NoHours month={month} canAddTime={isOwn && status === 'open'} />
           </QueryFallback>
         }
       />

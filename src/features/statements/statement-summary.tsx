@@ -36,19 +36,17 @@ export function StatementSummary({
         status={<StatusPill status={statement?.status ?? 'open'} />}
         fraction={(totalMinutes - otherMinutes) / totalMinutes}
         caption={joinParts(
-          t(roundingMinutes > 0 ? 'statements.billableWithRounding' : 'statements.billable', {
-            duration: formatDuration(billableMinutes),
-            rounding: formatDuration(roundingMinutes),
-          }),
+          t('statements.billable', { duration: formatDuration(billableMinutes) }),
           t('statements.other', { duration: formatDuration(otherMinutes) }),
         )}
-        note={
+        notes={[
+          roundingMinutes > 0 && t('statements.rounding', { duration: formatDuration(roundingMinutes) }),
           changedAt &&
-          t(statement?.lockedAt ? 'statements.lockedOn' : 'statements.submittedOn', {
-            day: formatDay(getDay(changedAt, timeZone), 'short'),
-            name: getUserName(statement?.lockedBy ?? statement?.submittedBy),
-          })
-        }
+            t(statement?.lockedAt ? 'statements.lockedOn' : 'statements.submittedOn', {
+              day: formatDay(getDay(changedAt, timeZone), 'short'),
+              name: getUserName(statement?.lockedBy ?? statement?.submittedBy),
+            }),
+        ]}
       />
       {!!statement?.reopenReason && (
         <Banner
