@@ -10,8 +10,8 @@ import (
 const dateLayout = "02.01.2006"
 
 var activityLabels = map[api.Activity]string{
-	api.ActivityDirectContact: "Direkter Kontakt",
-	api.ActivityIndirectWork:  "Indirekte Arbeit",
+	api.ActivityDirectContact: "Direktkontakt",
+	api.ActivityIndirectWork:  "Indirekte Leistung",
 	api.ActivityTravel:        "Fahrzeit",
 	api.ActivityNoShow:        "Fehlkontakt",
 	api.ActivityInternal:      "Intern",

@@ -32,7 +32,7 @@ var periodColumns = []pdf.Column{
 
 // renderPDF starts each section on a new page with its own page numbers, since each can go to another payer.
 func renderPDF(record api.ServiceRecord, month yearmonth.Month, metadata pdf.Metadata) ([]byte, error) {
-	metadata.Title = fmt.Sprintf("Leistungsnachweis %s · Fallnummer %s", month.FormatGerman(), record.FileNumber)
+	metadata.Title = fmt.Sprintf("Leistungsnachweis %s · Aktenzeichen %s", month.FormatGerman(), record.FileNumber)
 	if record.Provisional {
 		metadata.Title = "VORLÄUFIG · " + metadata.Title
 	}
@@ -79,13 +79,13 @@ func writeLetterhead(document *pdf.Document, record api.ServiceRecord, month yea
 
 func writeParties(document *pdf.Document, record api.ServiceRecord, quota *api.ServiceRecordQuota) {
 	document.WriteField("Leistung für", fmt.Sprintf("%s, geb. %s", record.ClientName, record.BirthDate.Format(dateLayout)))
-	document.WriteField("Fallnummer", record.FileNumber)
+	document.WriteField("Aktenzeichen", record.FileNumber)
 	if quota == nil {
 		document.WriteField("Bewilligung", "Keine. Diese Leistungen sind nicht abrechenbar.")
 		return
 	}
 	document.WriteField("Kostenträger", quota.PayerName)
-	document.WriteField("Aktenzeichen", quota.PayerReference)
+	document.WriteField("Geschäftszeichen", quota.PayerReference)
 	document.WriteField("Rechtsgrundlage", quota.LegalBasis)
 	document.WriteField("Bewilligung", fmt.Sprintf("%s Std. %s, %s",
 		formatDuration(quota.QuotaMinutes), periodLabels[quota.QuotaPeriod], formatDateRange(quota.ValidFrom, quota.ValidUntil)))

@@ -12,8 +12,8 @@ import (
 var entryColumns = []pdf.Column{
 	{Title: "Datum", Width: 60},
 	{Title: "Uhrzeit", Width: 68},
-	{Title: "Leistung", Width: 80},
-	{Title: "Fachkraft", Width: 87},
+	{Title: "Leistung", Width: 86},
+	{Title: "Fachkraft", Width: 81},
 	{Title: "Dauer\nin Min.", Width: 40, AlignRight: true},
 	{Title: "Abrechenbar\nin Min.", Width: 64, AlignRight: true},
 	{Title: "Unterschrift", Width: 96},

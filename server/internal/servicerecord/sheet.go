@@ -10,7 +10,7 @@ import (
 )
 
 var sheetHeader = []string{
-	"Träger", "Leistungsempfänger", "Fallnummer", "Kostenträger", "Aktenzeichen", "Stand",
+	"Träger", "Leistungsempfänger", "Aktenzeichen", "Kostenträger", "Geschäftszeichen", "Stand",
 	"Datum", "Beginn", "Ende", "Pause (Min.)", "Leistung", "Fachkraft",
 	"Dauer (Min.)", "Abrechenbar (Min.)", "Davon über Kontingent (Min.)", "Abrechenbar (Std.)",
 	"Unterschrift", "Abweichend unterschrieben",

@@ -51,7 +51,7 @@ func TestExportCSV_ShowsOnlyFileNumberOfLostClient(t *testing.T) {
 
 	row := b.Worker.GetCSV("/time-entry-exports/2027-03?userId=" + b.Worker.ID.String())[0]
 
-	assert.Equal(t, b.Client.FileNumber, row["Fallnummer"])
+	assert.Equal(t, b.Client.FileNumber, row["Aktenzeichen"])
 	assert.NotContains(t, fmt.Sprint(row), b.Client.LastName)
 	assert.NotContains(t, fmt.Sprint(row), "Jugendamt")
 }

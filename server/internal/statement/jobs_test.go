@@ -63,3 +63,21 @@ func TestReminder_IsNotSentAtNight(t *testing.T) {
 
 	assert.Empty(t, listAlertKinds(b.Worker))
 }
+
+func TestMonthEnd_LeavesTheAuditChainIntact(t *testing.T) {
+	t.Parallel()
+	b := apitest.NewBilling(t)
+	b.CreateEntry("2027-03-10 09:00", 50)
+	b.RunPeriodicJob(reminderJob)
+	b.SubmitMonth(march)
+	b.Manager.Post(b.Worker.GetStatementPath(march)+"/reopen", reopenInput).RequireSuccess()
+	putMarchEntry(b).RequireSuccess()
+	b.LockMonth(march)
+	b.CreateQuota()
+	b.Manager.Get("/service-records/2027-03/archive").RequireSuccess()
+
+	report, err := audit.Verify(t.Context(), b.Store, b.ID, nil)
+
+	require.NoError(t, err)
+	assert.Empty(t, report.Findings)
+}

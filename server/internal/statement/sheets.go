@@ -29,7 +29,7 @@ var totalsHeader = []string{
 func buildEntrySheet(rows []exportRow, location *time.Location) spreadsheet.Sheet {
 	header := []string{
 		"Fachkraft", "Status", "Datum", "Beginn", "Ende", "Pause (Min.)", "Leistung",
-		"Fallnummer", "Leistungsempfänger", "Kostenträger", "Aktenzeichen", "Notiz",
+		"Aktenzeichen", "Leistungsempfänger", "Kostenträger", "Geschäftszeichen", "Notiz",
 	}
 	sheet := spreadsheet.Sheet{Name: "Zeiten", Header: slices.Concat(header, totalsHeader)}
 	for _, row := range rows {
@@ -71,7 +71,7 @@ func buildUserSheet(rows []exportRow) spreadsheet.Sheet {
 }
 
 func buildClientSheet(rows []exportRow) spreadsheet.Sheet {
-	sheet := spreadsheet.Sheet{Name: "Je Fall", Header: slices.Concat([]string{"Fallnummer", "Leistungsempfänger"}, totalsHeader)}
+	sheet := spreadsheet.Sheet{Name: "Je Fall", Header: slices.Concat([]string{"Aktenzeichen", "Leistungsempfänger"}, totalsHeader)}
 	for _, group := range groupRows(rows, func(row exportRow) string { return api.GetValueOr(row.entry.ClientFileNumber, "") }) {
 		fileNumber := api.GetValueOr(group[0].entry.ClientFileNumber, servicerecord.FormatActivity(api.ActivityInternal))
 		sheet.Rows = append(sheet.Rows, buildGroupCells(fileNumber, group[0].billed.clientName, group))

@@ -60,7 +60,7 @@ export const de: typeof en = {
     ofApproved: 'von {{duration}}',
     openServiceRecord: 'Leistungsnachweis',
     over: '{{duration}} h zu viel',
-    payer: 'Kostenträger und Aktenzeichen',
+    payer: 'Kostenträger und Geschäftszeichen',
     roundedUp: 'Jeder Eintrag wird auf volle {{minutes}} Minuten aufgerundet',
     rounding: 'Rundung',
     startsOn: 'Die nächste beginnt am {{day}}.',
