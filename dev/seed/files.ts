@@ -52,7 +52,7 @@ export async function seedFiles({ users, clients }: SeedContext): Promise<void> 
   ]);
   const { api } = users.jana;
   for (const client of [clients.mia, clients.leon, clients.emilia]) {
-    await uploadFile(api, { clientId: client.id }, 'Schweigepflichtentbindung.pdf', consentPdf);
+    await uploadFile(api, { clientId: client.id }, 'Entbindung von der Schweigepflicht.pdf', consentPdf);
     await uploadFile(api, { clientId: client.id }, 'Hilfeplan.pdf', helpPlanPdf);
   }
   await uploadFile(api, { clientId: clients.mia.id }, 'Mias Bild von zu Hause.png', createSampleDrawing());

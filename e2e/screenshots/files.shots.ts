@@ -6,7 +6,9 @@ import { captureScreen, getSeedLogin } from '../support/screenshots';
 
 test('client file', async ({ openPhone }) => {
   const phone = await openPhone(getSeedLogin('jana'));
-  await openClientTab(phone, 'Mia Özdemir', 'Master data');
+  await openClientTab(phone, 'Mia Özdemir', 'History');
+  await captureScreen(phone, 'clients-history');
+  await phone.tapTab('Master data');
   await captureScreen(phone, 'clients-master-data');
   await phone.getText('Assigned staff').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'clients-master-data-end');
@@ -55,6 +57,7 @@ test('uploads', async ({ organisation, openPhone }) => {
   const phone = await openPhone(user);
   await openClientTab(phone, 'Özdemir', 'Contacts');
   await captureScreen(phone, 'clients-contacts-empty');
+  await phone.tap('Start timer');
   await phone.tapTab('Files');
   await captureScreen(phone, 'files-empty');
   await phone.tap('Add file');
@@ -63,7 +66,9 @@ test('uploads', async ({ organisation, openPhone }) => {
   await expect(phone.getText('Camera access is off')).toBeVisible();
   await captureScreen(phone, 'files-camera-blocked');
   await pickFile(phone, 'Choose documents', 'Bericht.pdf', Buffer.from('PK'));
+  await expect(phone.getText(/^Bericht/)).toBeVisible();
   await captureScreen(phone, 'files-refused');
+  await expect(phone.getText(/^Bericht/)).toBeHidden();
 
   await phone.page.route('**/files', (route) =>
     route.fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } }),
@@ -81,6 +86,7 @@ test('uploads', async ({ organisation, openPhone }) => {
   await phone.tap('Add file');
   await pickFile(phone, 'Choose documents', 'Stellungnahme der Schule zum Förderbedarf.pdf', helpPlanPdf);
   await phone.tap('Upload');
+  await expect(phone.getText('Waiting to upload')).toBeVisible();
   await captureScreen(phone, 'files-uploading');
 });
 

@@ -17,6 +17,8 @@ import (
 const (
 	dateLayout = "02.01.2006"
 	labelWidth = 130
+	// usualRowHeight keeps a row on the page of its details.
+	usualRowHeight = 44
 )
 
 // overviewRow is a label with a title and the details below it.
@@ -70,6 +72,7 @@ func writeSection[Record any](document *pdf.Document, heading string, records []
 		document.WriteText(pdf.StyleLabel, "Keine Einträge.")
 	}
 	for _, row := range api.MapSlice(records, describe) {
+		document.Reserve(usualRowHeight)
 		document.WriteField(row.label, row.title)
 		if details := joinPresent("\n", row.details...); details != "" {
 			document.WriteParagraph(pdf.Paragraph{Spans: []pdf.Span{{Text: details, Style: pdf.StyleCaption}}, Indent: labelWidth})

@@ -5,10 +5,24 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
 
 	"fallbuch/server/internal/api"
 	"fallbuch/server/internal/apitest"
 )
+
+func TestDeleteFile_RemovesRecordAndBytes(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	record := apitest.Decode[api.FileAsset](f.uploadToClient(report))
+
+	f.caseworker.Delete("/files/" + record.ID.String()).RequireSuccess()
+	f.org.RunQueuedJobs()
+
+	assertHidden(t, record.ID, f.caseworker)
+	assert.Empty(t, f.listStoredPaths())
+	assert.Equal(t, []string{"upload", "delete"}, f.org.ListAuditActions(record.ID))
+}
 
 func TestDeleteFile_RejectsColleague(t *testing.T) {
 	t.Parallel()

@@ -15,9 +15,8 @@ import { FormTextField } from '@/components/text-field';
 import { useToast } from '@/components/toast';
 import { useAction } from '@/components/use-action';
 import { useDiscardGuard } from '@/components/use-discard-guard';
-import { useRecord, useRejectedRecord } from '@/session/queries';
+import { useEditedRecord } from '@/session/edited-record';
 import { useSession } from '@/session/session-context';
-import type { Rejection } from '@/sync/types';
 
 import { createContactSchema, MAX_EMAIL_LENGTH, MAX_PHONE_LENGTH, type ContactValues } from './contact-form';
 import { deleteContact, saveContact } from './contact-mutations';
@@ -30,45 +29,31 @@ const RELATION_KEYS = [
   'relationSchool',
 ] as const;
 
-interface EditorStart {
-  contact: Contact;
-  isNew?: boolean;
-  rejection?: Rejection | null;
-}
-
 export function ContactEditorScreen({ route: { params } }: RouteProps<'ContactEditor'>) {
   const { t } = useTranslation();
   const { device } = useSession();
-  const cached = useRecord('contact', params.id);
-  const rejected = useRejectedRecord('contact', params.id);
-  // Fixed once, so that a sync neither replaces the input nor advances the revision that it is based on.
-  const [start, setStart] = useState<EditorStart | undefined>(() =>
-    params.clientId && !params.id
-      ? {
-          contact: {
-            id: device.generateId(),
-            clientId: params.clientId,
-            name: '',
-            relation: '',
-            revision: 0,
-          },
-          isNew: true,
-        }
-      : undefined,
-  );
-  const isCurrent = !cached.isFetching && !rejected.isFetching;
-  const contact = rejected.data?.record ?? cached.data;
-  if (!start && isCurrent && contact) setStart({ contact, rejection: rejected.data?.rejection });
-
-  if (start) return <ContactForm {...start} />;
+  const query = useEditedRecord('contact', params.id);
+  const [newId] = useState(device.generateId);
+  if (params.clientId && !params.id) {
+    return (
+      <ContactForm
+        contact={{ id: newId, clientId: params.clientId, name: '', relation: '', revision: 0 }}
+        isNew
+      />
+    );
+  }
+  if (query.data?.record)
+    return <ContactForm contact={query.data.record} isRejected={query.data.isRejected} />;
   return (
     <Screen title={t('clients.editContact')} leading="close">
-      <QueryFallback query={{ ...cached, data: isCurrent ? cached.data : undefined }} />
+      <QueryFallback query={query} />
     </Screen>
   );
 }
 
-function ContactForm({ contact, isNew, rejection }: EditorStart) {
+function ContactForm(props: { contact: Contact; isNew?: boolean; isRejected?: boolean }) {
+  // A sync must not advance the revision that the input is based on.
+  const [{ contact, isNew, isRejected = false }] = useState(props);
   const { t } = useTranslation();
   const session = useSession();
   const confirm = useConfirm();
@@ -84,7 +69,7 @@ function ContactForm({ contact, isNew, rejection }: EditorStart) {
   const saving = useAction(
     async (values: ContactValues) => {
       const optionalFields = { phone: values.phone || undefined, email: values.email || undefined };
-      await saveContact(session, { id, clientId, revision, ...values, ...optionalFields }, !!rejection);
+      await saveContact(session, { id, clientId, revision, ...values, ...optionalFields }, isRejected);
       close();
       showToast({ message: t('clients.contactSaved') });
     },
@@ -97,7 +82,7 @@ function ContactForm({ contact, isNew, rejection }: EditorStart) {
     };
     if (!(await confirm({ ...question, confirmLabel: t('clients.deleteContact'), isDestructive: true })))
       return;
-    await deleteContact(session, id, !!rejection);
+    await deleteContact(session, id, isRejected);
     close();
     showToast({ message: t('clients.contactDeleted') });
   });
@@ -120,7 +105,7 @@ function ContactForm({ contact, isNew, rejection }: EditorStart) {
         />
       }
     >
-      <ErrorBanner error={saving.error ?? rejection} />
+      <ErrorBanner error={saving.error} />
       <FormTextField
         control={control}
         name="name"

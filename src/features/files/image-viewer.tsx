@@ -27,6 +27,7 @@ export function ImageViewer({
   const source = useMemo(() => ({ uri: encodeDataUri(file.mime, bytes) }), [file.mime, bytes]);
   const [hasFailed, setHasFailed] = useState(false);
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const [aspectRatio, setAspectRatio] = useState(1);
   const transform = useSharedValue({ zoom: 1, x: 0, y: 0 });
   const imageStyle = useAnimatedStyle(() => {
     const { zoom, x, y } = transform.get();
@@ -35,8 +36,10 @@ export function ImageViewer({
 
   function setTransform(zoom: number, x: number, y: number) {
     'worklet';
-    const maxX = (width * (zoom - 1)) / 2;
-    const maxY = (height * (zoom - 1)) / 2;
+    // The image's edges stop at the view's.
+    const imageWidth = Math.min(width, height * aspectRatio) * zoom;
+    const maxX = Math.max(imageWidth - width, 0) / 2;
+    const maxY = Math.max(imageWidth / aspectRatio - height, 0) / 2;
     transform.set({ zoom, x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) });
   }
 
@@ -87,6 +90,7 @@ export function ImageViewer({
               cachePolicy="none"
               contentFit="contain"
               allowDownscaling={false}
+              onLoad={({ source: loaded }) => setAspectRatio(loaded.width / loaded.height)}
               onError={() => setHasFailed(true)}
               style={{ flex: 1 }}
             />
