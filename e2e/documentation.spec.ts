@@ -95,7 +95,7 @@ test('acceptance check 10: an offline draft and time entry are Pending 2, then S
   await phone.tapTab('Time');
   await phone.tap(/Add time|Manual/);
   await phone.pickOption('Client', /Mia Özdemir/);
-  await phone.tap('Save');
+  await phone.tap(/^Save .* h$/);
   await phone.tapTab('Clients');
   await expect(phone.getText('Pending 2')).toBeVisible();
 

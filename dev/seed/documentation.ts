@@ -57,13 +57,12 @@ function renderNote({ situation, observation, agreements }: NoteTemplate, firstN
 /** A parent or guardian among the contacts, or else the client. */
 async function findSigner({ user, client }: SeedVisit): Promise<Signer> {
   const contacts = (await user.api.GET('/clients/{id}/contacts', withId(client.id))).data!.items;
-  const relatives = contacts.filter(
-    (contact) => !/vater/i.test(contact.relation) || client.custody !== 'Mutter',
-  );
-  const signers = relatives.map(({ name, relation }) => ({
-    signerName: name,
-    signerRole: suggestSignerRole(relation),
-  }));
+  const signers = contacts
+    .sort((a, b) => a.relation.localeCompare(b.relation))
+    .map(({ name, relation }) => ({
+      signerName: name,
+      signerRole: suggestSignerRole(relation),
+    }));
   return (
     signers.find(({ signerRole }) => signerRole !== 'other') ?? {
       signerName: getClientName(client),
