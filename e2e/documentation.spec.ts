@@ -93,7 +93,7 @@ test('acceptance check 10: an offline draft and time entry are Pending 2, then S
   await phone.tap('Save draft');
   await phone.tap('Back');
   await phone.tapTab('Time');
-  await phone.tap(/Add time|Manual/);
+  await phone.tap('Add time');
   await phone.pickOption('Client', /Mia Özdemir/);
   await phone.tap(/^Save .* h$/);
   await phone.tapTab('Clients');
