@@ -5,20 +5,15 @@ import {
   finaliseEntry,
   getNotesInput,
   openClientFile,
+  startTimer,
   writeNotes,
 } from '../support/documentation';
 import { expect, getTimestamp, getToday, test, withId } from '../support/fixtures';
-import type { Phone } from '../support/phone';
 import { captureScreen, getSeedLogin } from '../support/screenshots';
-
-async function openHistory(phone: Phone, name?: string): Promise<void> {
-  await openClientFile(phone, name);
-  await phone.tapTab('History');
-}
 
 test('history and entries', async ({ openPhone }) => {
   const phone = await openPhone(getSeedLogin('jana'));
-  await openHistory(phone);
+  await openClientFile(phone);
   await expect(phone.getButton(/Draft/)).toBeVisible();
   await captureScreen(phone, 'documentation-history');
 
@@ -30,6 +25,7 @@ test('history and entries', async ({ openPhone }) => {
   await phone.tap('Close');
 
   await phone.tap(/Home visit.*Final/);
+  await expect(phone.getText('Final and unchanged')).toBeVisible();
   await captureScreen(phone, 'documentation-final');
   await phone.tap(/Final and unchanged/);
   await captureScreen(phone, 'documentation-hash');
@@ -51,7 +47,7 @@ test('history and entries', async ({ openPhone }) => {
 
 test('coordinator', async ({ openPhone }) => {
   const phone = await openPhone(getSeedLogin('marek'));
-  await openHistory(phone, 'Noah Schäfer');
+  await openClientFile(phone, 'Noah Schäfer');
   await expect(phone.getButton(/Home visit/).nth(1)).toBeVisible();
   await captureScreen(phone, 'documentation-history-concern');
   await phone.tap('Open entry');
@@ -59,14 +55,14 @@ test('coordinator', async ({ openPhone }) => {
   await phone.tap('Back');
   await phone.tap('Back');
 
-  await openHistory(phone, 'Amir Nasser');
+  await openClientFile(phone, 'Amir Nasser');
   await phone.tap(/Confidential/);
   await captureScreen(phone, 'documentation-confidential');
   await phone.tap('Back');
   await phone.tap('Back');
 
   await phone.setOffline(true);
-  await openHistory(phone, 'Finn Richter');
+  await openClientFile(phone, 'Finn Richter');
   await captureScreen(phone, 'documentation-history-offline');
 });
 
@@ -76,11 +72,12 @@ test('a visit from start to correction', async ({ organisation, openPhone }) => 
   const contact = { clientId: client.id, name: 'Selin Özdemir', relation: 'Mutter' };
   await (await user.getApi()).PUT('/contacts/{id}', { ...withId(randomUUID()), body: contact });
   const phone = await openPhone(user);
-  await openHistory(phone);
+  await openClientFile(phone);
   await captureScreen(phone, 'documentation-history-empty');
 
-  await phone.tap('Start timer');
+  await startTimer(phone);
   await phone.tap('New documentation');
+  await expect(getNotesInput(phone)).toBeVisible();
   await captureScreen(phone, 'documentation-editor-new');
   await phone.tap(/^Participants:/);
   await phone.tap('Selin Özdemir');
@@ -138,7 +135,7 @@ test('a rejected draft and a draft without its author', async ({ organisation, o
   };
   await api.PUT('/documentation/{id}', { ...path, body });
   const phone = await openPhone(user);
-  await openHistory(phone);
+  await openClientFile(phone);
   await phone.tap(/Draft/);
   await writeNotes(phone, 'Auf diesem Telefon geschrieben.');
   await api.PUT('/documentation/{id}', { ...path, body: { ...body, participants: 'Mia', revision: 1 } });
@@ -151,7 +148,7 @@ test('a rejected draft and a draft without its author', async ({ organisation, o
   const coordinatorPhone = await openPhone(
     await organisation.createUser('coordinator', { displayName: 'Marek Hoffmann' }),
   );
-  await openHistory(coordinatorPhone);
+  await openClientFile(coordinatorPhone);
   await coordinatorPhone.tap(/Draft/);
   await coordinatorPhone.tap('Finalise');
   await captureScreen(coordinatorPhone, 'documentation-finalise-for-author');

@@ -39,6 +39,11 @@ export async function openClientFile(phone: Phone, name = 'Mia Özdemir'): Promi
   await expect(phone.getButton('New documentation')).toBeVisible();
 }
 
+export async function startTimer(phone: Phone): Promise<void> {
+  await phone.tap('Start timer');
+  await expect(phone.getButton('Start timer')).toBeDisabled();
+}
+
 /** From the editor and back to it. */
 export async function signVisit(phone: Phone, signerName = 'Selin Özdemir'): Promise<void> {
   await phone.tap(/No signature yet/);

@@ -42,6 +42,30 @@ export async function startCorrection(
   return draft.id;
 }
 
+/** Moves the text of a draft that was finalised elsewhere into a correction, and resolves to the correction's id. */
+export async function moveDraftToCorrection(
+  session: Session,
+  draft: Draft,
+  finalEntry: Documentation,
+  correctionReason: string,
+): Promise<string> {
+  const { type, occurredAt, endedAt, participants, bodyHtml, concernSummary } = draft;
+  const confidential = draft.confidential || finalEntry.confidential;
+  const values = {
+    ...finalEntry,
+    type,
+    occurredAt,
+    endedAt,
+    participants,
+    bodyHtml,
+    concernSummary,
+    confidential,
+  };
+  const correctionId = await startCorrection(session, values, correctionReason);
+  await discardUnsentRecord(session, draft.id);
+  return correctionId;
+}
+
 export function acknowledgeConcern(session: Session, entry: Documentation): Promise<void> {
   const body: ConcernAcknowledgementInput = { concernSummary: entry.concernSummary ?? '' };
   const concernAcknowledgedAt = session.device.getNow().toISOString();

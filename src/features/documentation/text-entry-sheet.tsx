@@ -10,7 +10,7 @@ import { Sheet } from '@/components/sheet';
 import { FormTextField } from '@/components/text-field';
 import { useAction } from '@/components/use-action';
 
-interface TextEntrySheetProps {
+export interface TextEntrySheetProps {
   title: string;
   label: string;
   hint: string;

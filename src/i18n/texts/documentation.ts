@@ -359,7 +359,7 @@ export const de: typeof en = {
           'Die Prüfsumme lässt sich hier nicht prüfen, weil diesem Gerät nicht der ganze Eintrag vorliegt.',
       },
       hashTitle: 'Prüfsumme (SHA-256)',
-      finalisedAt: 'Abgeschlossen {{time}}',
+      finalisedAt: 'Seit {{time}}',
       with: 'Mit {{names}}',
       noNotes: 'Keine Notizen',
       confidentialText: 'Nur {{name}} kann diesen Eintrag lesen.',

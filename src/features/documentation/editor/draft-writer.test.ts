@@ -10,7 +10,7 @@ import {
   type TestSession,
 } from '@/testing/test-session';
 
-import { deleteDraft, finaliseDraft } from '../mutations';
+import { deleteDraft, finaliseDraft, moveDraftToCorrection } from '../mutations';
 import { readSignatures } from '../queries';
 import { toDraft } from '../rules/draft';
 import { createDraftWriter } from './draft-writer';
@@ -123,6 +123,20 @@ describe('deleteDraft', () => {
     await writer.flushChanges();
 
     expect(await listOutboxItems(session.database)).toMatchObject([{ request: { method: 'DELETE' } }]);
+  });
+});
+
+describe('moveDraftToCorrection', () => {
+  it('replaces the unsent change with a correction that has its text', async () => {
+    const { session, writer } = await arrangeWriter();
+    writer.changeDraft({ bodyHtml: '<p>Nachtrag</p>' });
+    await writer.saveDraft();
+
+    const id = await moveDraftToCorrection(session, writer.store.getState().draft, entry, 'Nachgetragen');
+
+    expect(await listOutboxItems(session.database)).toMatchObject([
+      { id, request: { body: { supersedesId: entry.id, bodyHtml: '<p>Nachtrag</p>' } } },
+    ]);
   });
 });
 

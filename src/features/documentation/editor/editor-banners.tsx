@@ -1,12 +1,16 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Documentation } from '@/api/schema';
 import { Banner } from '@/components/banner';
 import { useAction } from '@/components/use-action';
 import { getErrorText } from '@/i18n/error-text';
-import { useRejectedRecord } from '@/session/queries';
+import { useRecord, useRejectedRecord } from '@/session/queries';
+import { useSession } from '@/session/session-context';
 
-import { TextEntrySheet } from '../text-entry-sheet';
+import { CorrectionReasonSheet } from '../correction-reason-sheet';
+import { moveDraftToCorrection } from '../mutations';
 import type { DraftEditor } from './use-draft-editor';
 
 /** A save that failed on the phone or that the server rejected. The editor still holds the text in both cases. */
@@ -15,6 +19,9 @@ export function SaveProblemBanners({ editor }: { editor: DraftEditor }) {
   const rejection = useRejectedRecord('documentation', editor.draft.id).data?.rejection;
   const save = useAction(() => editor.writer.saveDraft());
   const replacement = useAction(() => editor.writer.saveDraft({ replacesRejected: true }));
+  const stored = useRecord('documentation', editor.draft.id).data;
+  if (rejection && stored?.status === 'final')
+    return <FinalisedElsewhereBanner editor={editor} finalEntry={stored} />;
   return (
     <>
       {editor.hasSaveFailed && (
@@ -36,6 +43,39 @@ export function SaveProblemBanners({ editor }: { editor: DraftEditor }) {
   );
 }
 
+function FinalisedElsewhereBanner({
+  editor,
+  finalEntry,
+}: {
+  editor: DraftEditor;
+  finalEntry: Documentation;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const session = useSession();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  async function openCorrection(reason: string) {
+    const id = await moveDraftToCorrection(session, editor.draft, finalEntry, reason);
+    await editor.writer.discardChanges();
+    navigation.dispatch(StackActions.replace('DocumentationEditor', { id }));
+  }
+
+  return (
+    <>
+      <Banner
+        tone="danger"
+        title={t('documentation.editor.rejectedTitle')}
+        message={t('errors.documentation_final')}
+        action={{ label: t('documentation.correction.create'), onPress: () => setIsSheetOpen(true) }}
+      />
+      {isSheetOpen && (
+        <CorrectionReasonSheet onSubmit={openCorrection} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
 export function CorrectionBanner({ editor }: { editor: DraftEditor }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -51,11 +91,7 @@ export function CorrectionBanner({ editor }: { editor: DraftEditor }) {
         action={{ label: t('documentation.correction.editReason'), onPress: () => setIsSheetOpen(true) }}
       />
       {isSheetOpen && (
-        <TextEntrySheet
-          title={t('documentation.correction.editReason')}
-          label={t('documentation.correction.reason')}
-          hint={t('documentation.correction.reasonHint')}
-          submitLabel={t('common.save')}
+        <CorrectionReasonSheet
           initialText={draft.correctionReason}
           onSubmit={async (correctionReason) => writer.changeDraft({ correctionReason })}
           onClose={() => setIsSheetOpen(false)}

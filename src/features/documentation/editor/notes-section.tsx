@@ -19,7 +19,7 @@ const MAX_ATTACHMENT_COUNT = 50;
 
 /** The text and the attachments, which are read-only while a signature covers them. */
 export function NotesSection({ editor }: { editor: DraftEditor }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const session = useSession();
   const { draft, writer } = editor;
 
@@ -53,7 +53,9 @@ export function NotesSection({ editor }: { editor: DraftEditor }) {
   }
   return (
     <>
+      {/* A changed placeholder resets the input to its first text, so a new language mounts a new one. */}
       <NotesInput
+        key={i18n.language}
         type={draft.type}
         bodyHtml={draft.bodyHtml}
         onChange={(bodyHtml) => writer.changeDraft({ bodyHtml })}

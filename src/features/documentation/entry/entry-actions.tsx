@@ -13,8 +13,8 @@ import { useAccount, useSession } from '@/session/session-context';
 import { useUserName } from '@/session/users';
 import { useColors } from '@/theme/theme-provider';
 
+import { CorrectionReasonSheet } from '../correction-reason-sheet';
 import { finaliseEntry, shareEntryPdf, startCorrection } from '../mutations';
-import { TextEntrySheet } from '../text-entry-sheet';
 
 export function ShareButton({ entry }: { entry: Documentation }) {
   const { t } = useTranslation();
@@ -79,14 +79,7 @@ export function FinalEntryFooter({
         className="shrink grow"
       />
       {isSheetOpen && (
-        <TextEntrySheet
-          title={t('documentation.correction.create')}
-          label={t('documentation.correction.reason')}
-          hint={t('documentation.correction.reasonHint')}
-          submitLabel={t('documentation.correction.start')}
-          onSubmit={openCorrection}
-          onClose={() => setIsSheetOpen(false)}
-        />
+        <CorrectionReasonSheet onSubmit={openCorrection} onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   );

@@ -5,6 +5,7 @@ import { Banner } from '@/components/banner';
 import { ListGroup } from '@/components/card';
 import { Screen } from '@/components/screen';
 import { useClientLookup } from '@/features/clients/queries';
+import { useUnassignedClientFile } from '@/features/clients/use-unassigned-client-file';
 import { AttachmentList } from '@/features/files/attachment-list';
 import { useRecord } from '@/session/queries';
 import { useAccount } from '@/session/session-context';
@@ -36,6 +37,8 @@ export function EntryDetail({ entry }: { entry: Documentation }) {
   const timeEntries = useLinkedTimeEntries(toDraft(entry)).data ?? [];
   const versions = useVersions(entry).data ?? [];
   const canFinalise = useCanFinaliseForAuthor(entry);
+  // The attachments' records come with the client's files.
+  useUnassignedClientFile(useClientLookup()(entry.fileIds?.length ? entry.clientId : undefined));
   const isFinal = entry.status === 'final';
   const isSuperseded = versions.some(({ version, status }) => version > entry.version && status === 'final');
 

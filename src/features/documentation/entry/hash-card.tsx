@@ -8,20 +8,20 @@ import { Card, HeroCard } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
-import { useFormat } from '@/i18n/use-format';
 import { useCacheQuery } from '@/session/queries';
 import { useSession } from '@/session/session-context';
 
 import { formatShortHash } from '../rules/content-hash';
+import { useVisitPeriod } from '../use-visit-period';
 import { verifyContentHash } from './hash-verdict';
 
 /** A final entry's hash, and whether this phone computes the same one. */
 export function HashCard({ entry }: { entry: Documentation }) {
   const { t } = useTranslation();
   const session = useSession();
-  const { formatDateTime } = useFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { contentHash = '', finalizedAt } = entry;
+  const { contentHash = '', finalizedAt = entry.occurredAt } = entry;
+  const finalisedTime = useVisitPeriod({ occurredAt: finalizedAt });
   const { data: verdict = 'unchecked' } = useCacheQuery({
     key: ['hashVerdict', entry],
     topics: ['signature'],
@@ -44,7 +44,7 @@ export function HashCard({ entry }: { entry: Documentation }) {
               {title}
             </Text>
             <Text variant="caption" color="on-hero-muted">
-              {finalizedAt && t('documentation.entry.finalisedAt', { time: formatDateTime(finalizedAt) })}
+              {t('documentation.entry.finalisedAt', { time: finalisedTime })}
             </Text>
             <Text variant="caption" color="on-hero-muted" isTabular>
               SHA-256 {formatShortHash(contentHash)}
