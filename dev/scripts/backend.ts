@@ -43,13 +43,17 @@ function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+export async function createDatabaseIfMissing(databaseUrl: string, templateName?: string): Promise<void> {
   const name = getDatabaseName(databaseUrl);
   const rows = await queryDatabase(getDatabaseUrl('postgres'), 'SELECT FROM pg_database WHERE datname = $1', [
     name,
   ]);
+  const template = templateName ? `TEMPLATE ${pg.escapeIdentifier(templateName)} STRATEGY FILE_COPY` : '';
   if (rows.length === 0)
-    await queryDatabase(getDatabaseUrl('postgres'), `CREATE DATABASE ${pg.escapeIdentifier(name)}`);
+    await queryDatabase(
+      getDatabaseUrl('postgres'),
+      `CREATE DATABASE ${pg.escapeIdentifier(name)} ${template}`,
+    );
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

@@ -19,16 +19,19 @@ export interface TemporaryServer {
   databaseUrl: string;
   /** For `runCommand`. */
   environment: Environment;
-  /** Kills the process without a graceful shutdown, and starts another. */
+  getProcessId(): number | undefined;
+  /** Without a graceful shutdown. */
+  kill(): Promise<void>;
+  /** Kills the process and starts another. */
   restart(): Promise<void>;
   /** Also deletes the database and the files. */
   stop(): Promise<void>;
 }
 
-/** Serves a new database on loopback. Call `buildServer` first. The log is .dev/<name>-server.log. */
+/** Serves a new database, or a copy of `templateName`, on loopback. Call `buildServer` first. The log is .dev/<name>-server.log. */
 export async function startTemporaryServer(
   name: string,
-  extraEnvironment: Environment = {},
+  { extraEnvironment, templateName }: { extraEnvironment?: Environment; templateName?: string } = {},
 ): Promise<TemporaryServer> {
   const databaseUrl = getDatabaseUrl(`fallbuch_${name}_${process.pid}`);
   const address = `127.0.0.1:${await findFreePort()}`;
@@ -41,7 +44,7 @@ export async function startTemporaryServer(
     LISTEN_ADDRESS: address,
     FILE_DIRECTORY: fileDirectory,
   };
-  await createDatabaseIfMissing(databaseUrl);
+  await createDatabaseIfMissing(databaseUrl, templateName);
   await runCommand(environment, 'migrate');
 
   const startProcess = () => startServer(environment, apiUrl, path.join(workDirectory, `${name}-server.log`));
@@ -54,6 +57,8 @@ export async function startTemporaryServer(
     apiUrl,
     databaseUrl,
     environment,
+    getProcessId: () => server.pid,
+    kill: killProcess,
     async restart() {
       await killProcess();
       server = await startProcess();

@@ -20,7 +20,7 @@ export default async function setUpEnvironment() {
   const mailPath = path.join(workDirectory, `e2e-mail-${process.pid}.jsonl`);
   writeFileSync(mailPath, '');
   const mailSink = startMailSink(mailPort, (mail) => appendFileSync(mailPath, `${JSON.stringify(mail)}\n`));
-  const server = await startTemporaryServer('e2e', getMailEnvironment(mailPort));
+  const server = await startTemporaryServer('e2e', { extraEnvironment: getMailEnvironment(mailPort) });
 
   const previewPort = await findFreePort();
   const preview = createServer(

@@ -25,6 +25,14 @@ export class Phone {
     await expect(this.getText('Synced')).toBeVisible();
   }
 
+  /** Resolves once the cache has been idle for a moment. */
+  async waitForQueries(): Promise<void> {
+    await this.page.waitForFunction(() => {
+      const { isRunning, lastEndMs } = window.previewSqlActivity;
+      return !isRunning && performance.now() - lastEndMs > 200;
+    });
+  }
+
   /** A string is the whole accessible name. A list row's name is all of its text, so match it with a RegExp. */
   getButton(name: string | RegExp): Locator {
     return this.page.getByRole('button', { name, exact: true });

@@ -29,11 +29,13 @@ export function getEmptyLogin(key: StaffKey): Login {
 }
 
 /** Saves the current screen as screenshots/<variant>/<name>.png, and leaves the app in English. */
-export async function captureScreen({ page }: Phone, name: string): Promise<void> {
+export async function captureScreen(phone: Phone, name: string): Promise<void> {
+  const { page } = phone;
   for (const { name: variantName, language, theme, viewport } of selectedVariants) {
     await page.setViewportSize(viewport);
     await page.evaluate((preferences) => window.setPreviewPreferences(preferences), { language, theme });
     await page.waitForTimeout(SETTLE_DELAY_MS);
+    await phone.waitForQueries();
     await page.screenshot({ path: path.join(rootDirectory, 'screenshots', variantName, `${name}.png`) });
   }
   await page.setViewportSize(DEFAULT_VIEWPORT);

@@ -1,10 +1,36 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { wrapSqliteDatabase } from '@/device/sqlite-connection';
-import type { FileStore, VaultService } from '@/device/types';
+import type { FileStore, SqlConnection, VaultService } from '@/device/types';
 
 /** The browser build of SQLite limits the length of file names. */
 const getDatabaseName = (userId: string) => `${userId.slice(0, 13)}.db`;
+
+declare global {
+  interface Window {
+    /** Lets the screenshot run wait for queries, and the benchmark time them. */
+    previewSqlActivity: { isRunning: boolean; lastEndMs: number; totalMs: number };
+  }
+}
+
+const activity = (window.previewSqlActivity = { isRunning: false as boolean, lastEndMs: 0, totalMs: 0 });
+
+function recordActivity(connection: SqlConnection): SqlConnection {
+  return {
+    ...connection,
+    async query(sql, parameters) {
+      const startMs = performance.now();
+      activity.isRunning = true;
+      try {
+        return await connection.query(sql, parameters);
+      } finally {
+        activity.isRunning = false;
+        activity.lastEndMs = performance.now();
+        activity.totalMs += activity.lastEndMs - startMs;
+      }
+    },
+  };
+}
 
 function createFileStore(cache: Cache): FileStore {
   return {
@@ -20,7 +46,7 @@ function createFileStore(cache: Cache): FileStore {
 
 export const vault: VaultService = {
   open: async (userId) => ({
-    connection: wrapSqliteDatabase(await openDatabaseAsync(getDatabaseName(userId))),
+    connection: recordActivity(wrapSqliteDatabase(await openDatabaseAsync(getDatabaseName(userId)))),
     files: createFileStore(await caches.open(userId)),
   }),
   async delete(userId) {
