@@ -9,6 +9,11 @@ textarea:focus,
   outline: none;
 }
 
+/* A phone's multi-line input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* A wide window shows the app at the width of a large phone. */
 #root {
   max-width: 480px;
