@@ -41,6 +41,8 @@ export interface SeedVisit {
 
 export interface SeedContext {
   apiUrl: string;
+  /** Only for moving timestamps that the server sets into the past. */
+  databaseUrl: string;
   platform: Api;
   users: Record<StaffKey, SeedUser>;
   clients: Record<ClientKey, Client>;
@@ -137,7 +139,7 @@ export async function createSeedContext(
   visits.sort((a, b) => a.start.getTime() - b.start.getTime());
 
   const getTimestamp = (day: Day, time: ClockTime) => getInstant(day, time, TIME_ZONE).toISOString();
-  return { apiUrl: target.apiUrl, platform, users, clients, visits, now, today, getTimestamp };
+  return { ...target, platform, users, clients, visits, now, today, getTimestamp };
 }
 
 function isChristmasBreak(day: Day): boolean {

@@ -14,7 +14,7 @@ import { SwitchRow } from '@/components/switch-row';
 import { FormTextField } from '@/components/text-field';
 import { useAction } from '@/components/use-action';
 import { useDiscardGuard } from '@/components/use-discard-guard';
-import { useRecord, useRejectedRecord } from '@/session/queries';
+import { useEditedRecord } from '@/session/edited-record';
 import { useAccount, useSession } from '@/session/session-context';
 
 import { buildNewNotice, saveNotice } from './mutations';
@@ -32,15 +32,13 @@ export function NoticeEditorScreen({ route }: RouteProps<'NoticeEditor'>) {
   const id = route.params?.id;
   const session = useSession();
   const { organisation } = useAccount();
-  const query = useRecord('notice', id);
-  const rejected = useRejectedRecord('notice', id).data;
+  const query = useEditedRecord('notice', id);
   // Fixed once loaded, so that a pull neither moves the revision nor closes the form.
   const [start, setStart] = useState<EditStart | undefined>(() =>
     id ? undefined : { notice: buildNewNotice(session, organisation.id), replacesRejected: false },
   );
-  const loadedNotice = rejected?.record ?? query.data;
-  if (!start && loadedNotice && rejected !== undefined)
-    setStart({ notice: loadedNotice, replacesRejected: !!rejected });
+  if (!start && query.data?.record)
+    setStart({ notice: query.data.record, replacesRejected: query.data.isRejected });
 
   if (start) return <NoticeForm {...start} />;
   return (

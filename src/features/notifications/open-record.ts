@@ -26,6 +26,7 @@ const routeNamesByEntity = {
   assignment: 'Assignment',
   calendar_item: 'CalendarItem',
   documentation: 'Documentation',
+  month_statement: 'Statement',
   notice: 'Notice',
   task: 'TaskEditor',
   thread: 'Thread',
@@ -40,15 +41,9 @@ export function useOpenRecord(): (target: NotificationTarget) => void {
     mutationFn: (recordId: string) => markAlertsRead(session, recordId),
   });
 
-  async function openStatement(id: string): Promise<void> {
-    const [statement] = await listRecords(session.database, 'month_statement', { ids: [id] });
-    navigate('Statement', { month: statement?.month, userId: statement?.userId });
-  }
-
   return ({ entity, recordId }) => {
     markRead(recordId);
-    if (entity === 'month_statement') void openStatement(recordId);
-    else if (entity === 'time_entry') navigate('TimeTracking');
+    if (entity === 'time_entry') navigate('TimeTracking');
     else if (entity in routeNamesByEntity)
       navigate(routeNamesByEntity[entity as keyof typeof routeNamesByEntity], { id: recordId });
   };
