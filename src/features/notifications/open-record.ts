@@ -1,6 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
+import type { Routes } from '@/components/screen-definitions';
 import { listRecords } from '@/database/read-records';
 import type { NotificationTarget } from '@/device/notifications-types';
 import type { Session } from '@/session/session';
@@ -21,7 +22,8 @@ export async function markAlertsRead(session: Session, recordId: string): Promis
   );
 }
 
-const routeNamesByEntity = {
+/** Each of these routes takes the record's `id`. */
+const routeNamesByEntity: Record<string, keyof Routes> = {
   absence: 'Absence',
   assignment: 'Assignment',
   calendar_item: 'CalendarItem',
@@ -31,20 +33,20 @@ const routeNamesByEntity = {
   task: 'TaskEditor',
   thread: 'Thread',
   vehicle_booking: 'VehicleBooking',
-} as const;
+};
 
 /** Returns a function that opens the record of an alert or a notification, and marks its alerts as read. */
 export function useOpenRecord(): (target: NotificationTarget) => void {
   const session = useSession();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const { mutate: markRead } = useMutation({
     mutationFn: (recordId: string) => markAlertsRead(session, recordId),
   });
 
   return ({ entity, recordId }) => {
     markRead(recordId);
-    if (entity === 'time_entry') navigate('TimeTracking');
-    else if (entity in routeNamesByEntity)
-      navigate(routeNamesByEntity[entity as keyof typeof routeNamesByEntity], { id: recordId });
+    const routeName = routeNamesByEntity[entity];
+    if (routeName) navigation.dispatch(CommonActions.navigate(routeName, { id: recordId }));
+    else if (entity === 'time_entry') navigation.navigate('TimeTracking');
   };
 }
