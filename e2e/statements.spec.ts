@@ -78,3 +78,27 @@ test('a month is submitted, reopened, locked and exported', async ({ organisatio
   await manager.tap(/^All service records/);
   expect((await download).suggestedFilename()).toBe(`Leistungsnachweise_${month}.zip`);
 });
+
+test('the check leads from a visit without booked time to its fix', async ({ organisation, openPhone }) => {
+  const day = getToday().slice(0, 8) + '01';
+  const jana = await organisation.createUser();
+  const client = await organisation.createClient([jana]);
+  const times = { occurredAt: getTimestamp(day, '09:00'), endedAt: getTimestamp(day, '10:30') };
+  await (
+    await jana.getApi()
+  ).PUT('/documentation/{id}', {
+    ...withId(randomUUID()),
+    body: { ...times, clientId: client.id, type: 'home_visit', participants: '', bodyHtml: '<p>Besuch</p>' },
+  });
+  const phone = await openPhone(jana);
+  await phone.tapTab(/^More/);
+  await phone.tap(/^Statements/);
+  await phone.tap('Review');
+  await expect(phone.getText('Documented, but no time booked')).toBeVisible();
+
+  await phone.tap(/^Mia Özdemir/);
+  await phone.tap('Save 1:30 h');
+
+  await expect(phone.getText('Documentation not final')).toBeVisible();
+  await expect(phone.getText('Documented, but no time booked')).toBeHidden();
+});
