@@ -17,12 +17,14 @@ import (
 
 type importFunc func(context.Context, *database.Store, access.Actor, io.Reader, importer.Options) (importer.Report, error)
 
-func newImportCommands() []*cobra.Command {
+// newStandaloneCommands returns the commands that stand in for a web platform.
+func newStandaloneCommands() []*cobra.Command {
 	return []*cobra.Command{
 		newImportUsersCommand(),
 		newImportCommand("clients", importer.ImportClients),
 		newImportCommand("quotas", importer.ImportQuotas),
 		newDeactivateUserCommand(),
+		newSetDaysOffCommand(),
 	}
 }
 

@@ -32,7 +32,7 @@ func newRootCommand() *cobra.Command {
 	root.AddCommand(newGenerateKeysCommand(), newMigrateCommand(), newServeCommand())
 	root.AddCommand(newCreateOrganisationCommand(), newSetAddressCommand(), newRotateAPIKeyCommand())
 	root.AddCommand(newVerifyAuditCommand(), newExportClientCommand())
-	root.AddCommand(newImportCommands()...)
+	root.AddCommand(newStandaloneCommands()...)
 	return root
 }
 

@@ -156,6 +156,16 @@ func TestImportUsers_ReplacesPasswordOnlyOnRequest(t *testing.T) {
 	f.SignIn("jana", "second password 2027")
 }
 
+func TestImportUsers_InvitesEachUserOnce(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+
+	f.importSample("users.csv")
+	f.importSample("users.csv")
+
+	assert.Len(t, f.RunQueuedJobs(), 4)
+}
+
 func TestImportUsers_RefusesShortPasswordWithoutPrintingIt(t *testing.T) {
 	t.Parallel()
 

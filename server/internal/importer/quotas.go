@@ -39,9 +39,9 @@ var periodChoices = choices[api.QuotaPeriod]{
 
 var activityChoices = choices[api.Activity]{
 	{api.ActivityDirectContact, []string{"Direkter Kontakt", "direct contact", "direkt"}},
-	{api.ActivityIndirectWork, []string{"Indirekte Arbeit", "indirect work", "indirekt"}},
+	{api.ActivityIndirectWork, []string{"Indirekte Arbeit", "indirect work", "Indirekte Leistung", "Indirekte Tätigkeit", "indirekt"}},
 	{api.ActivityTravel, []string{"Fahrzeit", "travel", "Fahrt", "Fahrtzeit"}},
-	{api.ActivityNoShow, []string{"Fehlbesuch", "no-show", "Ausfall", "Nicht angetroffen"}},
+	{api.ActivityNoShow, []string{"Fehlkontakt", "no-show", "Fehlbesuch", "Ausfall", "Nicht angetroffen"}},
 }
 
 // ImportQuotas creates or updates quotas by file number and first day.
