@@ -88,6 +88,7 @@ test('empty and offline', async ({ organisation, openPhone }) => {
   await phone.tap('Report sick');
   await phone.tap('Tomorrow');
   await phone.tap(/^Report sick until/);
+  await phone.getText(/Polo/).waitFor();
   await captureScreen(phone, 'absences-pending-with-booking');
 });
 

@@ -9,6 +9,7 @@ import { QueryFallback } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import type { RouteProps } from '@/components/screen-definitions';
 import { markAlertsRead } from '@/features/notifications/open-record';
+import { joinParts } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
 import { useRecord } from '@/session/queries';
 import { useAccount, useIsOnline, useSession } from '@/session/session-context';
@@ -87,8 +88,11 @@ function DecisionBanner({
     <Banner
       tone={isRejected ? 'danger' : 'primary'}
       icon={isRejected ? 'close-circle' : 'checkmark-circle'}
-      title={t(isRejected ? 'absences.detail.rejectedBy' : 'absences.detail.approvedBy', { name })}
-      message={[rejectionReason, formatDateTime(decidedAt)].filter(Boolean).join('\n')}
+      title={joinParts(
+        t(isRejected ? 'absences.detail.rejectedBy' : 'absences.detail.approvedBy', { name }),
+        formatDateTime(decidedAt),
+      )}
+      message={rejectionReason}
     />
   );
 }
@@ -97,7 +101,7 @@ function DecisionBanner({
 function OpenAssignments({ absence }: { absence: Absence }) {
   const { t } = useTranslation();
   const isApproved = absence.status === 'approved';
-  const assignments = useAffectedAssignments(absence.userId, absence, isApproved ? 'pooled' : 'scheduled');
+  const assignments = useAffectedAssignments(absence, isApproved ? 'pooled' : 'scheduled');
   return (
     <>
       {isApproved && assignments.length > 0 && (

@@ -19,8 +19,13 @@ const COLLAPSED_ROW_COUNT = 3;
 
 /** Says how many assignments an approval moves, and where to. It renders nothing if there are none. */
 export function AssignmentsBanner({ absence }: { absence: Absence }) {
+  return (
+    <AssignmentCountBanner absence={absence} count={useAffectedAssignments(absence, 'scheduled').length} />
+  );
+}
+
+export function AssignmentCountBanner({ absence, count }: { absence: Absence; count: number }) {
   const { t } = useTranslation();
-  const count = useAffectedAssignments(absence.userId, absence, 'scheduled').length;
   const name = useUserName()(absence.coverRecipientId);
   if (count === 0) return null;
   const title = name

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Absence } from '@/api/schema';
 import { Avatar } from '@/components/avatar';
 import { NeedsConnectionBanner } from '@/components/banner';
 import { IconButton } from '@/components/button';
@@ -22,7 +21,13 @@ import { useUserName } from '@/session/users';
 import { AbsenceRow } from './absence-row';
 import { countWorkingDays } from './balance';
 import { DecisionButtons } from './decision-buttons';
-import { useDecidedAbsences, usePendingApprovals, useWorkCalendar } from './queries';
+import {
+  useAssessedRequests,
+  useDecidedAbsences,
+  usePendingApprovals,
+  useWorkCalendar,
+  type AssessedRequest,
+} from './queries';
 import { RequestImpact } from './request-impact';
 import { useAbsenceTexts } from './use-absence-texts';
 
@@ -61,7 +66,7 @@ export function ApprovalsScreen() {
 function OpenRequests() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const query = usePendingApprovals();
+  const query = useAssessedRequests(usePendingApprovals().data);
   const requests = query.data ?? [];
   return (
     <CardList
@@ -105,7 +110,7 @@ function DecidedRequests() {
   );
 }
 
-function RequestCard({ request }: { request: Absence }) {
+function RequestCard({ request }: { request: AssessedRequest }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { formatDates, formatDayCount } = useAbsenceTexts();

@@ -7,23 +7,22 @@ import { getIsoWeekday, listDays } from '@/lib/dates';
 
 import { calculateBalance, getYear } from './balance';
 import { useHolidays } from './holidays';
-import { useEmployment, useUserAbsences, useWorkCalendar } from './queries';
+import { useEmployment, useWorkCalendar } from './queries';
 import { useAbsenceTexts } from './use-absence-texts';
 
 /** The holidays that a request skips, and for a vacation the balance that it leaves in each of its years. */
-export function BalanceEffect({ absence }: { absence: Absence }) {
+export function BalanceEffect({ absence, ownerAbsences }: { absence: Absence; ownerAbsences: Absence[] }) {
   const { t } = useTranslation();
   const { getDayValues } = useAbsenceTexts();
   const holidays = useHolidays();
-  const storedAbsences = useUserAbsences(absence.userId).data;
   const employment = useEmployment(absence.userId);
   const calendar = useWorkCalendar(absence.userId);
-  if (!storedAbsences || !employment || !calendar || absence.kind !== 'vacation') return null;
+  if (!employment || !calendar || absence.kind !== 'vacation') return null;
 
   const days = listDays(absence.startDate, absence.endDate);
   const workingWeekdays = days.filter((day) => calendar.workingWeekdays.includes(getIsoWeekday(day)));
   const holidayNames = [...new Set(workingWeekdays.flatMap((day) => holidays.get(day) ?? []))];
-  const absences = [...storedAbsences.filter(({ id }) => id !== absence.id), absence];
+  const absences = [...ownerAbsences.filter(({ id }) => id !== absence.id), absence];
   const balances = [...new Set(days.map(getYear))].map((year) => ({
     year,
     ...calculateBalance(absences, employment, calendar, year),

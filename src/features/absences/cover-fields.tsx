@@ -9,14 +9,14 @@ import { Text } from '@/components/text';
 import { FormTextField } from '@/components/text-field';
 import { useUsers } from '@/session/users';
 
-import { AssignmentList, AssignmentsBanner } from './affected-assignments';
+import { AssignmentList } from './affected-assignments';
 import { useAffectedAssignments } from './queries';
 import type { AbsenceFormValues } from './use-absence-form';
 
 /** The assignments that `draft` affects, and who should take them over. */
 export function CoverFields({ control, draft }: { control: Control<AbsenceFormValues>; draft: Absence }) {
   const { t } = useTranslation();
-  const assignments = useAffectedAssignments(draft.userId, draft, 'scheduled');
+  const assignments = useAffectedAssignments(draft, 'scheduled');
   const { field } = useController({ control, name: 'coverRecipientId' });
   const colleagues = (useUsers().data?.activeUsers ?? []).filter(({ id }) => id !== draft.userId);
   const options = [
@@ -35,7 +35,6 @@ export function CoverFields({ control, draft }: { control: Control<AbsenceFormVa
           {t('absences.assignments.none')}
         </Text>
       )}
-      <AssignmentsBanner absence={draft} />
       <AssignmentList assignments={assignments} />
       <SelectField<string | null>
         label={t('absences.editor.cover')}

@@ -10,6 +10,7 @@ import { SegmentedControl } from '@/components/segmented-control';
 import { Text } from '@/components/text';
 import type { Day } from '@/lib/dates';
 
+import { AssignmentsBanner } from './affected-assignments';
 import { countWorkingDays, type WorkCalendar } from './balance';
 import { BalanceEffect } from './balance-effect';
 import { RangeCalendar } from './range-calendar';
@@ -84,7 +85,8 @@ export function DatesField({ control, draft, calendar, otherAbsences, startsWith
               onChange={period.onChange}
             />
           )}
-          <BalanceEffect absence={draft} />
+          <BalanceEffect absence={draft} ownerAbsences={otherAbsences} />
+          <AssignmentsBanner absence={draft} />
         </Card>
       )}
     </>

@@ -46,9 +46,10 @@ export function DayStripHeader({ days }: { days: Day[] }) {
   );
 }
 
-/** One cell per day, coloured where the user is away. The text beside it carries the same facts. */
+/** One cell per day, coloured where the user is away; today's is taller. The text beside it carries the same facts. */
 export function DayStrip({ userId, absences, days }: { userId: string; absences: Absence[]; days: Day[] }) {
   const colors = useColors();
+  const { today } = useFormat();
   const calendar = useWorkCalendar(userId);
 
   function getColor(day: Day, period: Absence['halfDayPeriod']): string {
@@ -56,9 +57,7 @@ export function DayStrip({ userId, absences, days }: { userId: string; absences:
       (absence) => includesDay(absence, day) && (absence.halfDayPeriod ?? period) === period,
     );
     const shown = matches.find(({ kind }) => kind === 'sick') ?? matches[0];
-    return colors[
-      shown ? stripColors[shown.status === 'requested' ? 'requested' : shown.kind] : 'surface-muted'
-    ];
+    return colors[shown ? stripColors[shown.status === 'requested' ? 'requested' : shown.kind] : 'border'];
   }
 
   return (
@@ -67,7 +66,10 @@ export function DayStrip({ userId, absences, days }: { userId: string; absences:
         <View
           key={day}
           className="flex-1 flex-row overflow-hidden rounded"
-          style={{ opacity: calendar && !isWorkingDay(day, calendar) ? 0.3 : 1 }}
+          style={{
+            opacity: calendar && !isWorkingDay(day, calendar) ? 0.3 : 1,
+            marginVertical: day === today ? -3 : 0,
+          }}
         >
           <View className="flex-1" style={{ backgroundColor: getColor(day, 'morning') }} />
           <View className="flex-1" style={{ backgroundColor: getColor(day, 'afternoon') }} />

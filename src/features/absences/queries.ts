@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
 
 import type { Absence } from '@/api/schema';
+import type { Queryable } from '@/database/database';
 import { listRecords, type RecordFilter } from '@/database/read-records';
-import { useNow } from '@/device/device-context';
+import { useDevice, useNow } from '@/device/device-context';
+import { createRangeFilter } from '@/features/calendar/queries';
 import { useFormat } from '@/i18n/use-format';
 import { addDays, getEpochMs, type Day } from '@/lib/dates';
 import { useCacheQuery, useRecords } from '@/session/queries';
@@ -11,7 +13,7 @@ import { useUsers } from '@/session/users';
 
 import { calculateBalance, type WorkCalendar } from './balance';
 import { useHolidays } from './holidays';
-import { ACTIVE_STATUSES, getAbsenceRange, type AbsenceDates } from './rules';
+import { ACTIVE_STATUSES, doDatesOverlap, getAbsenceRange, type AbsenceDates } from './rules';
 
 const DECISION_HISTORY_DAY_COUNT = 90;
 
@@ -96,22 +98,79 @@ export function useWorkCalendar(userId: string): WorkCalendar | undefined {
   return useMemo(() => workingWeekdays && { workingWeekdays, daysOff }, [workingWeekdays, daysOff]);
 }
 
-/** The user's assignments in `dates` that have not ended: those still `scheduled`, or those that wait in the pool. */
-export function useAffectedAssignments(userId: string, dates: AbsenceDates, status: 'scheduled' | 'pooled') {
-  const now = useNow();
-  const { start, end } = getAbsenceRange(dates, useAccount().timeZone);
-  const { data = [] } = useRecords('assignment', {
-    status,
-    userId: status === 'scheduled' ? userId : undefined,
-    endsAfter: start,
-    startsBefore: end,
-  });
+type AffectedStatus = 'scheduled' | 'pooled';
+
+async function listAffectedAssignments(
+  source: Queryable,
+  absence: AbsenceDates & Pick<Absence, 'userId'>,
+  status: AffectedStatus,
+  timeZone: string,
+  now: Date,
+) {
+  const { start, end } = getAbsenceRange(absence, timeZone);
   if (end <= now) return [];
-  return data.filter(
-    (assignment) =>
-      (status === 'scheduled' || assignment.releasedBy === userId) &&
-      getEpochMs(assignment.end) > now.getTime(),
-  );
+  const filter = { status, ...createRangeFilter({ start: start > now ? start : now, end }) };
+  if (status === 'scheduled') return listRecords(source, 'assignment', { ...filter, userId: absence.userId });
+  const pooled = await listRecords(source, 'assignment', filter);
+  return pooled.filter(({ releasedBy }) => releasedBy === absence.userId);
+}
+
+/** The owner's assignments in an absence that have not ended: those still `scheduled`, or those that wait in the pool. */
+export function useAffectedAssignments(
+  { userId, startDate, endDate, halfDayPeriod }: Absence,
+  status: AffectedStatus,
+) {
+  const { timeZone } = useAccount();
+  const now = useNow();
+  const absence = { userId, startDate, endDate, halfDayPeriod };
+  const { data = [] } = useCacheQuery({
+    key: ['affectedAssignments', absence, status, now],
+    topics: ['assignment'],
+    keepsPreviousData: true,
+    read: (database) => listAffectedAssignments(database, absence, status, timeZone, now),
+  });
+  return data;
+}
+
+/** A request with the facts that an approver weighs. */
+export interface AssessedRequest extends Absence {
+  ownerAbsences: Absence[];
+  colleagueAbsences: Absence[];
+  assignmentCount: number;
+}
+
+/** Reads the facts of all requests at once, so that no Approve button moves while they load. */
+export function useAssessedRequests(requests: Absence[] | undefined) {
+  const { timeZone } = useAccount();
+  const device = useDevice();
+
+  async function assessRequest(source: Queryable, request: Absence): Promise<AssessedRequest> {
+    const filter = { ...getDaysFilter(request.startDate, request.endDate), status: ACTIVE_STATUSES };
+    const absences = await listRecords(source, 'absence', filter);
+    const assignments = await listAffectedAssignments(
+      source,
+      request,
+      'scheduled',
+      timeZone,
+      device.getNow(),
+    );
+    return {
+      ...request,
+      ownerAbsences: await listRecords(source, 'absence', { userId: request.userId }),
+      colleagueAbsences: absences.filter(
+        (other) => other.userId !== request.userId && doDatesOverlap(other, request),
+      ),
+      assignmentCount: assignments.length,
+    };
+  }
+
+  return useCacheQuery({
+    key: ['assessedRequests', requests],
+    topics: ['absence', 'assignment'],
+    isEnabled: !!requests,
+    keepsPreviousData: true,
+    read: (database) => Promise.all((requests ?? []).map((request) => assessRequest(database, request))),
+  });
 }
 
 /** Undefined until the user's absences and employment have loaded. */

@@ -6,28 +6,22 @@ import { Text } from '@/components/text';
 import { listDays } from '@/lib/dates';
 import { useUserName } from '@/session/users';
 
-import { AssignmentsBanner } from './affected-assignments';
+import { AssignmentCountBanner } from './affected-assignments';
 import { BalanceEffect } from './balance-effect';
 import { DayStrip, DayStripHeader } from './day-strip';
-import { useAbsencesBetween } from './queries';
-import { doDatesOverlap, groupByUser } from './rules';
+import type { AssessedRequest } from './queries';
+import { groupByUser } from './rules';
 import { useAbsenceTexts } from './use-absence-texts';
 
 const MAX_STRIP_DAY_COUNT = 35;
 const MAX_NAMED_COLLEAGUE_COUNT = 5;
 
 /** What an approver weighs: who else is away, the balance afterwards and the assignments that will move. */
-export function RequestImpact({ request }: { request: Absence }) {
+export function RequestImpact({ request }: { request: AssessedRequest }) {
   const { t } = useTranslation();
   const getUserName = useUserName();
   const { formatDates } = useAbsenceTexts();
-  const absences = useAbsencesBetween(request.startDate, request.endDate).data;
-  if (!absences) return null;
-
-  const overlapping = absences.filter(
-    (other) => other.userId !== request.userId && doDatesOverlap(other, request),
-  );
-  const colleagues = [...groupByUser(overlapping)];
+  const colleagues = [...groupByUser(request.colleagueAbsences)];
   const namedColleagues = colleagues.slice(0, MAX_NAMED_COLLEAGUE_COUNT);
   const unnamedCount = colleagues.length - namedColleagues.length;
   const formatOverlap = (other: Absence) =>
@@ -74,8 +68,8 @@ export function RequestImpact({ request }: { request: Absence }) {
                 unnamedCount > 0 ? t('absences.approvals.moreNames', { names, count: unnamedCount }) : names,
             })}
       </Text>
-      <BalanceEffect absence={request} />
-      <AssignmentsBanner absence={request} />
+      <BalanceEffect absence={request} ownerAbsences={request.ownerAbsences} />
+      <AssignmentCountBanner absence={request} count={request.assignmentCount} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { RouteProps } from '@/components/screen-definitions';
 import { listRecords } from '@/database/read-records';
@@ -14,7 +14,10 @@ import { AbsenceEditorScreen } from './absence-editor-screen';
 import { ApprovalsScreen } from './approvals-screen';
 import { SickReportSheet } from './sick-report-sheet';
 
-const pressButton = async (name: string | RegExp) => fireEvent.press(await screen.findByLabelText(name));
+async function pressButton(name: string | RegExp) {
+  const button = await screen.findByLabelText(name);
+  await act(async () => fireEvent.press(button));
+}
 
 describe('AbsenceEditorScreen', () => {
   async function renderEditor(options: TestSessionOptions = {}) {
@@ -112,7 +115,7 @@ describe('ApprovalsScreen', () => {
     await pressButton('Reject');
 
     fireEvent.changeText(await screen.findByLabelText('Reason'), ' No cover ');
-    fireEvent.press(screen.getByRole('button', { name: 'Reject request' }));
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Reject request' })));
 
     expect(await screen.findByText('No requests waiting')).toBeOnTheScreen();
     expect(device.network.requests[0]?.body).toEqual({ reason: 'No cover', revision: 1 });

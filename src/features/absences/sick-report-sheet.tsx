@@ -13,7 +13,7 @@ import { Text } from '@/components/text';
 import { useToast } from '@/components/toast';
 import { useAction } from '@/components/use-action';
 import { useFormat } from '@/i18n/use-format';
-import { addDays, getWeekStart, type Day } from '@/lib/dates';
+import { addDays, getIsoWeekday, type Day } from '@/lib/dates';
 import { useAccount, useSession } from '@/session/session-context';
 import { useUserName } from '@/session/users';
 
@@ -29,7 +29,7 @@ interface SickReportSheetProps {
   onClose(): void;
 }
 
-const MONDAY_TO_FRIDAY_DAY_COUNT = 4;
+const FRIDAY = 5;
 
 /** Reports a user sick from today, or extends the sick report that covers today. */
 export function SickReportSheet(props: SickReportSheetProps) {
@@ -121,7 +121,7 @@ function LastDayChips({
   const { t } = useTranslation();
   const { formatRelativeDay } = useFormat();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const friday = addDays(getWeekStart(addDays(earliestDay, 3)), MONDAY_TO_FRIDAY_DAY_COUNT);
+  const friday = addDays(earliestDay, (FRIDAY - getIsoWeekday(earliestDay) + 7) % 7);
   const days = [...new Set([earliestDay, addDays(earliestDay, 1), friday, value])].sort();
   const label = t('absences.sick.until');
   return (

@@ -13,7 +13,7 @@ import { AssignmentsBanner } from './affected-assignments';
 import { countWorkingDays, listChargedHalfDays } from './balance';
 import { BalanceEffect } from './balance-effect';
 import { kindLooks } from './looks';
-import { useUserAbsences, useWorkCalendar } from './queries';
+import { useAssessedRequests, useUserAbsences, useWorkCalendar } from './queries';
 import { RequestImpact } from './request-impact';
 import { useAbsenceTexts } from './use-absence-texts';
 
@@ -22,6 +22,7 @@ export function SummaryCard({ absence, canDecide }: { absence: Cached<'absence'>
   const { formatDates, getDayValues } = useAbsenceTexts();
   const calendar = useWorkCalendar(absence.userId);
   const userAbsences = useUserAbsences(absence.userId).data ?? [];
+  const request = useAssessedRequests(canDecide ? [absence] : undefined).data?.[0];
   const workingDayCount = calendar ? countWorkingDays(absence, calendar) : 0;
   const isApprovedVacation = absence.kind === 'vacation' && absence.status === 'approved';
   const returnedDayCount =
@@ -52,10 +53,10 @@ export function SummaryCard({ absence, canDecide }: { absence: Cached<'absence'>
           title={t('absences.detail.sickDaysReturned', getDayValues(returnedDayCount))}
         />
       )}
-      {canDecide && <RequestImpact request={absence} />}
+      {canDecide && request && <RequestImpact request={request} />}
       {!canDecide && absence.status === 'requested' && (
         <>
-          <BalanceEffect absence={absence} />
+          <BalanceEffect absence={absence} ownerAbsences={userAbsences} />
           <AssignmentsBanner absence={absence} />
         </>
       )}

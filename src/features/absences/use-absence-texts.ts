@@ -13,7 +13,7 @@ export function useAbsenceTexts() {
 
   function formatDates({ startDate, endDate, halfDayPeriod }: AbsenceDates): string {
     const range = formatDayRange(startDate, endDate);
-    return halfDayPeriod ? `${range}, ${t(`absences.periods.${halfDayPeriod}`)}` : range;
+    return halfDayPeriod ? `${range}, ${t(`absences.halfDays.${halfDayPeriod}`)}` : range;
   }
 
   function formatDayCount(count: number): string {

@@ -40,6 +40,7 @@ export function StatusFilter({ entries, value, onChange }: StatusFilterProps) {
             onPress={() => onChange(isSelected ? undefined : status)}
             className={joinClasses(
               'flex-auto rounded-card border-2 p-2.5 active:opacity-70',
+              tiles.length < statuses.length && 'min-w-[100px]',
               toneBackgroundClasses[tone],
             )}
             style={{ borderColor: colors[isSelected ? color : tones[tone].background] }}
