@@ -38,8 +38,8 @@ var periodChoices = choices[api.QuotaPeriod]{
 }
 
 var activityChoices = choices[api.Activity]{
-	{api.ActivityDirectContact, []string{"Direkter Kontakt", "direct contact", "direkt"}},
-	{api.ActivityIndirectWork, []string{"Indirekte Arbeit", "indirect work", "Indirekte Leistung", "Indirekte Tätigkeit", "indirekt"}},
+	{api.ActivityDirectContact, []string{"Direktkontakt", "direct contact", "Direkter Kontakt", "direkt"}},
+	{api.ActivityIndirectWork, []string{"Indirekte Leistung", "indirect work", "Indirekte Arbeit", "indirekt"}},
 	{api.ActivityTravel, []string{"Fahrzeit", "travel", "Fahrt", "Fahrtzeit"}},
 	{api.ActivityNoShow, []string{"Fehlkontakt", "no-show", "Fehlbesuch", "Ausfall", "Nicht angetroffen"}},
 }
