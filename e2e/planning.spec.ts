@@ -35,6 +35,13 @@ async function openPool(phone: Phone): Promise<void> {
   await phone.tap(/^Pool/);
 }
 
+async function swipeLeft({ page }: Phone): Promise<void> {
+  await page.mouse.move(320, 400);
+  await page.mouse.down();
+  await page.mouse.move(120, 400, { steps: 8 });
+  await page.mouse.up();
+}
+
 test('acceptance check 8: of two users who accept together, one wins and the other sees "Already taken"', async ({
   organisation,
   openPhone,
@@ -120,7 +127,8 @@ test('a coordinator plans an overnight shift, which its user sees on both days',
   await phone.tapTab('Calendar');
   await phone.pickDateTime('Go to date', tomorrow);
   await expect(phone.getText('Shift · 22:00–06:00')).toHaveCount(1);
-  await phone.tap('Next day');
+  await swipeLeft(phone);
+  await expect(phone.getButton(/, 1 entry$/).last()).toHaveAttribute('aria-selected', 'true');
   await expect(phone.getText('Shift · 22:00–06:00')).toHaveCount(1);
   await phone.tap('Next day');
   await expect(phone.getText('On call')).toHaveCount(0);

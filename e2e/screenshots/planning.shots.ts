@@ -77,6 +77,7 @@ test('pool of a caseworker', async ({ openPhone }) => {
   const phone = await openPhone(getSeedLogin('jana'));
   await phone.tapTab('More');
   await phone.tap(/^Pool/);
+  await expect(phone.getText('Fits your calendar').first()).toBeVisible();
   await captureScreen(phone, 'pool-open');
   await phone.tap(/asked for you/);
   await captureScreen(phone, 'pool-cover-request');

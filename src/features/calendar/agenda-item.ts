@@ -34,7 +34,7 @@ export const agendaLooks: Record<AgendaKind, { tone: Tone; icon: IconName }> = {
   appointment: { tone: 'info', icon: 'people-outline' },
   shift: { tone: 'violet', icon: 'time-outline' },
   booking: { tone: 'neutral', icon: 'car-outline' },
-  absence: { tone: 'warning', icon: 'sunny-outline' },
+  absence: { tone: 'warning', icon: 'remove-circle-outline' },
 };
 
 const routesByEntity = {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/icon';
 import { ListItem } from '@/components/list-item';
 import { PendingMark, Pill } from '@/components/pill';
+import { Text } from '@/components/text';
 import { joinParts } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
 import { getDay } from '@/lib/dates';
@@ -30,10 +31,16 @@ export function AgendaRow({ item, showsDay, userName }: AgendaRowProps) {
   return (
     <ListItem
       title={item.title}
-      subtitle={joinParts(item.kind !== 'absence' && time, item.kindLabel, userName)}
+      subtitle={joinParts(item.kind !== 'absence' && time, item.kindLabel)}
       leading={<IconTile {...agendaLooks[item.kind]} />}
       trailing={item.isPending ? <PendingMark /> : doneMark}
       onPress={() => openItem(item)}
-    />
+    >
+      {!!userName && (
+        <Text variant="caption" weight="bold" color="foreground-muted">
+          {userName}
+        </Text>
+      )}
+    </ListItem>
   );
 }

@@ -21,9 +21,15 @@ export const GRID_INSETS = { paddingLeft: 50, paddingRight: 8 };
 const DAY_HOUR_HEIGHT = 60;
 const WEEK_HOUR_HEIGHT = 48;
 const WORKDAY_START_MINUTE = 7 * 60 + 45;
-/** Today's timeline opens this long before the current time. */
-const VISIBLE_PAST_MINUTES = 3 * 60;
+const EARLY_MORNING_MINUTE = 6 * 60;
 const HOURS = Array.from({ length: 23 }, (_, index) => index + 1);
+
+/** The working day from its start, moved so that the current time shows. A week keeps its mornings in view. */
+function getFirstVisibleMinute(nowMinute: number | undefined, isWeek: boolean): number {
+  if (nowMinute === undefined || nowMinute < EARLY_MORNING_MINUTE) return WORKDAY_START_MINUTE;
+  const morningMinute = Math.min(WORKDAY_START_MINUTE, nowMinute - 30);
+  return isWeek ? morningMinute : Math.max(morningMinute, nowMinute - 3 * 60);
+}
 
 /** The hours of one day or of a week, below a row with their holidays and absences. */
 export function TimeGrid({ days }: { days: Day[] }) {
@@ -36,8 +42,8 @@ export function TimeGrid({ days }: { days: Day[] }) {
   const minuteHeight = (isCompact ? WEEK_HOUR_HEIGHT : DAY_HOUR_HEIGHT * Math.max(fontScale, 1)) / 60;
 
   function scrollToWorkingHours() {
-    const nowMinute = !isCompact && days[0] === today ? getMinuteOfDay(device.getNow(), today, timeZone) : 0;
-    const minute = Math.max(WORKDAY_START_MINUTE, nowMinute - VISIBLE_PAST_MINUTES);
+    const nowMinute = days.includes(today) ? getMinuteOfDay(device.getNow(), today, timeZone) : undefined;
+    const minute = getFirstVisibleMinute(nowMinute, isCompact);
     scrollView.current?.scrollTo({ y: minute * minuteHeight, animated: false });
   }
 

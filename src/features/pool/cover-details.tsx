@@ -25,7 +25,10 @@ export function CoverDetails({ assignment, client }: { assignment: Assignment; c
       label: t(status === 'pooled' ? 'pool.releasedBy' : 'pool.coverFor'),
       value: getColleagueName(releasedBy),
     },
-    { label: t('pool.recipient'), value: getUserName(coverRecipientId) },
+    {
+      label: t('pool.asked'),
+      value: coverRecipientId === user.id ? t('pool.onlyYou') : getUserName(coverRecipientId),
+    },
     { label: t('pool.reason'), value: poolReason ?? causeText },
     { label: t('pool.accessUntil'), value: accessEnd && formatDateTime(accessEnd) },
   ].filter(({ value }) => value);

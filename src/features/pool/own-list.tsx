@@ -32,7 +32,10 @@ export function OwnList() {
     status: 'scheduled',
     endsAfter: getDayStart(today, timeZone),
   });
-  const upcoming = query.data?.filter(({ end }) => getEpochMs(end) > nowMs) ?? [];
+  // The two queries finish apart, so a release can be in both for a moment.
+  const upcoming = (query.data ?? []).filter(
+    ({ id, end }) => getEpochMs(end) > nowMs && !ownReleases.some((release) => release.id === id),
+  );
   return (
     <CardList
       layout="separate"

@@ -48,12 +48,10 @@ export function PoolCard({ assignment, note, status, buttons, isStatic }: PoolCa
       >
         <DayTile day={getDay(assignment.start, timeZone)} />
         <View className="flex-1">
-          <Text weight="bold">
-            {joinParts(
-              getAssignmentKindLabel(t, assignment.kind),
-              formatTimeRange(assignment.start, assignment.end),
-            )}
-          </Text>
+          <View className="flex-row flex-wrap gap-x-1">
+            <Text weight="bold">{getAssignmentKindLabel(t, assignment.kind)} ·</Text>
+            <Text weight="bold">{formatTimeRange(assignment.start, assignment.end)}</Text>
+          </View>
           {!!subtitle && (
             <Text variant="caption" color="foreground-muted">
               {subtitle}

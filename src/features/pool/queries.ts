@@ -6,7 +6,8 @@ import type { Assignment } from '@/api/schema';
 import { useNow } from '@/device/device-context';
 import { useCalendarItems } from '@/features/calendar/calendar-queries';
 import { findClash, isAbsentDuring } from '@/features/calendar/conflicts';
-import { getEpochMs, HOUR_MS } from '@/lib/dates';
+import { getLoadedDays } from '@/features/calendar/periods';
+import { getDay, getDayRange, getEpochMs, HOUR_MS } from '@/lib/dates';
 import { useRecords } from '@/session/queries';
 import { useAccount, useIsOnline, useSession } from '@/session/session-context';
 
@@ -34,7 +35,14 @@ export function usePool() {
 
 /** How an assignment fits the signed-in user's calendar. Undefined while that loads. */
 export function useFit(assignment: Assignment) {
-  const { data: items, isPlaceholderData } = useCalendarItems(assignment, useAccount().user.id);
+  const { user, timeZone } = useAccount();
+  // Whole months, so that the rows of a list share one query.
+  const { firstDay } = getLoadedDays('month', getDay(assignment.start, timeZone));
+  const { lastDay } = getLoadedDays('month', getDay(assignment.end, timeZone));
+  const { data: items, isPlaceholderData } = useCalendarItems(
+    getDayRange(firstDay, lastDay, timeZone),
+    user.id,
+  );
   if (!items || isPlaceholderData) return undefined;
   return {
     isAbsent: isAbsentDuring(items, assignment),

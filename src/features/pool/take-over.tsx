@@ -39,7 +39,7 @@ export function FitNotice({ assignment }: AssignmentProps) {
   const fit = useFit(assignment);
   const isOwnRelease = assignment.releasedBy === userId;
   if (!fit) return null;
-  if (fit.isAbsent) return <Banner icon="sunny-outline" title={t('pool.fit.absent')} />;
+  if (fit.isAbsent) return <Banner icon="remove-circle-outline" title={t('pool.fit.absent')} />;
   return (
     <>
       {!isOnline && !isOwnRelease && <NeedsConnectionBanner message={t('pool.acceptOffline')} />}
