@@ -10,6 +10,7 @@ const nextThursday = addDays(getWeekStart(getToday()), 10);
 test('calendar of a caseworker', async ({ openPhone }) => {
   const phone = await openPhone(getSeedLogin('jana'));
   await phone.tapTab('Calendar');
+  await expect(phone.getButton(/entries$/).first()).toBeAttached();
   await captureScreen(phone, 'calendar-today');
   await phone.tapTab('Week');
   await captureScreen(phone, 'calendar-week');
@@ -41,7 +42,8 @@ test('calendar and pool of a coordinator', async ({ openPhone }) => {
   const phone = await openPhone(getSeedLogin('marek'));
   await phone.tapTab('Calendar');
   await phone.tap('Team');
-  await phone.tap('Next day');
+  await phone.pickDateTime('Go to date', nextThursday);
+  await expect(phone.getButton(/Jana Weber/).first()).toBeVisible();
   await captureScreen(phone, 'calendar-team');
   await phone.tap('New entry');
   await phone.tapTab('Shift');
@@ -49,9 +51,10 @@ test('calendar and pool of a coordinator', async ({ openPhone }) => {
   await phone.restart();
   await phone.tapTab('More');
   await phone.tap(/^Pool/);
+  await expect(phone.getText('Fits your calendar').first()).toBeVisible();
   await captureScreen(phone, 'pool-coordinator');
   await phone.tap('Assign');
-  await phone.tap(/^Tobias Lang/);
+  await phone.tap(/^Aylin Demir/);
   await captureScreen(phone, 'pool-assign');
 });
 

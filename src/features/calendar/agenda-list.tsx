@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/banner';
 import { CardList } from '@/components/card-list';
 import { EmptyState } from '@/components/empty-state';
+import { ListSkeleton } from '@/components/query-state';
 import { SectionHeader } from '@/components/section-header';
 import { useFormat } from '@/i18n/use-format';
 import type { Day } from '@/lib/dates';
@@ -17,7 +18,7 @@ export function AgendaList({ days, header }: { days: Day[]; header?: ReactNode }
   const { t } = useTranslation();
   const { formatRelativeDay, formatDay } = useFormat();
   const getUserName = useUserName();
-  const { selectedDay, itemsByDay, holidayNamesByDay, isTeam, addEntry } = useCalendarState();
+  const { selectedDay, itemsByDay, holidayNamesByDay, isTeam, isLoading, addEntry } = useCalendarState();
   const sections = days.map((day) => ({
     key: day,
     header: <SectionHeader title={formatRelativeDay(day, 'weekdayLong')} />,
@@ -46,12 +47,16 @@ export function AgendaList({ days, header }: { days: Day[]; header?: ReactNode }
         )
       }
       empty={
-        <EmptyState
-          isCompact
-          icon="calendar-clear-outline"
-          title={t('calendar.emptyDayTitle')}
-          action={{ label: t('calendar.addEntry'), icon: 'add', onPress: () => addEntry(selectedDay) }}
-        />
+        isLoading ? (
+          <ListSkeleton rowCount={3} />
+        ) : (
+          <EmptyState
+            isCompact
+            icon="calendar-clear-outline"
+            title={t('calendar.emptyDayTitle')}
+            action={{ label: t('calendar.addEntry'), icon: 'add', onPress: () => addEntry(selectedDay) }}
+          />
+        )
       }
     />
   );

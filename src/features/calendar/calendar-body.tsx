@@ -40,6 +40,7 @@ export function CalendarBody({ view, day, userId, onChangeDay, onOpenDay, onAddE
   const state: CalendarState = {
     selectedDay: day,
     itemsByDay,
+    isLoading: query.isPending || query.isPlaceholderData,
     holidayNamesByDay: useHolidays(),
     isTeam: userId === undefined,
     selectDay: view === 'week' ? onOpenDay : onChangeDay,

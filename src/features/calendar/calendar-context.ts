@@ -7,6 +7,8 @@ import type { AgendaItem } from './agenda-item';
 export interface CalendarState {
   selectedDay: Day;
   itemsByDay: Map<Day, AgendaItem[]>;
+  /** `itemsByDay` is empty or still belongs to the previous period. */
+  isLoading: boolean;
   /** Public holidays and the organisation's extra days off. */
   holidayNamesByDay: Map<Day, string>;
   /** Everyone's items are shown, so each names its user. */

@@ -94,7 +94,8 @@ export function useOlderTeamPlanning(firstDay: Day, lastDay: Day, userId: string
   const session = useSession();
   const isOnline = useIsOnline();
   const { user, timeZone } = useAccount();
-  const isNeeded = userId !== user.id && firstDay < addDays(useFormat().today, -SYNCED_TEAM_HISTORY_DAYS);
+  const { today } = useFormat();
+  const isNeeded = userId !== user.id && firstDay < addDays(today, -SYNCED_TEAM_HISTORY_DAYS);
   const { isSuccess, isFetching } = useQuery({
     queryKey: ['olderTeamPlanning', firstDay, lastDay, userId],
     enabled: isNeeded && isOnline,

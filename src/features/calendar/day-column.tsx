@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { Pressable, View, type GestureResponderEvent } from 'react-native';
 
 import { joinClasses } from '@/components/class-names';
@@ -23,11 +22,12 @@ export function DayColumn({ day, minuteHeight, isCompact }: DayColumnProps) {
   const { timeZone } = useAccount();
   const { today } = useFormat();
   const { itemsByDay, addEntry } = useCalendarState();
-  const items = itemsByDay.get(day);
-  const absences = items?.filter(({ kind }) => kind === 'absence');
-  const blocks = useMemo(
-    () => layOutDay(items?.filter(({ kind }) => kind !== 'absence') ?? [], day, timeZone),
-    [items, day, timeZone],
+  const items = itemsByDay.get(day) ?? [];
+  const absences = items.filter(({ kind }) => kind === 'absence');
+  const blocks = layOutDay(
+    items.filter(({ kind }) => kind !== 'absence'),
+    day,
+    timeZone,
   );
 
   function addEntryAtTouch({ nativeEvent }: GestureResponderEvent) {
@@ -39,7 +39,7 @@ export function DayColumn({ day, minuteHeight, isCompact }: DayColumnProps) {
 
   return (
     <View className={joinClasses('flex-1', isCompact && 'border-l border-border')}>
-      {absences?.map((absence) => {
+      {absences.map((absence) => {
         const { startMinute, endMinute } = getMinuteSpan(absence, day, timeZone);
         return (
           <View
