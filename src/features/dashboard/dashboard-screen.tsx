@@ -7,6 +7,7 @@ import { IconButton } from '@/components/button';
 import { QueryFallback } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
+import { useClients } from '@/features/clients/queries';
 import { useUnreadMessageCount } from '@/features/messages/queries';
 import { useUnreadNoticeCount } from '@/features/notices/queries';
 import { ClockWarning, ConflictBanner } from '@/features/sync/conflict-banner';
@@ -24,7 +25,7 @@ import { usePlanningItems } from './attention/use-planning-items';
 import { IdleCard } from './idle-card';
 import { NextAppointmentCard, NextAppointmentRow } from './next-appointment';
 import { ProgressCard } from './progress-card';
-import { useSchedule } from './queries';
+import { useIsNewUser, useSchedule } from './queries';
 import { QuickActions } from './quick-actions';
 import type { Schedule } from './schedule';
 import { TasksSection } from './tasks-section';
@@ -35,12 +36,14 @@ export function DashboardScreen() {
   const { isCoordinator } = useAccount();
   const schedule = useSchedule();
   const timer = useRunningTimer();
+  // The hero card needs all four. Showing it earlier would change its buttons under the user's thumb.
+  const loadingQuery = [schedule, timer, useClients(), useIsNewUser()].find(({ data }) => data === undefined);
   return (
     <Screen titleContent={<Greeting />} actions={<InboxButtons />} isRefreshable>
       {isCoordinator && <ConcernsCard />}
       <ConflictBanner />
       <ClockWarning />
-      <QueryFallback query={timer.data === undefined ? timer : schedule}>
+      <QueryFallback query={loadingQuery ?? schedule}>
         {schedule.data && <DashboardContent schedule={schedule.data} timer={timer.data ?? null} />}
       </QueryFallback>
     </Screen>

@@ -16,10 +16,8 @@ export function IdleCard() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { organisation, isCoordinator } = useAccount();
-  const clients = useClients().data?.clients;
+  const clients = useClients().data?.clients ?? [];
   const isNewUser = useIsNewUser().data;
-  if (!clients || isNewUser === undefined) return null;
-
   const hasClients = clients.some((client) => client.status === 'active');
   const waitingKey = isCoordinator
     ? 'dashboard.idle.noClientsInOrganisation'

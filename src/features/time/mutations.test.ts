@@ -4,7 +4,7 @@ import { buildClient } from '@/testing/builders';
 import { createTestSession, type TestSession } from '@/testing/test-session';
 import { buildTimeEntry, buildTimer, parseBerlinTime } from '@/testing/time-builders';
 
-import { finishTimer, startTimer } from './mutations';
+import { finishTimer, startTimer, toggleTimerPause } from './mutations';
 import { getRunningTimer } from './reads';
 import { getWorkedMinutes } from './rules/duration';
 
@@ -43,6 +43,17 @@ describe('startTimer', () => {
     const session = await createSessionAt('01-14 12:00', [buildTimeEntry('01-14 11:00', '01-14 13:00')]);
 
     await expect(startTimer(session, target)).rejects.toMatchObject({ code: 'time_entry_overlap' });
+  });
+});
+
+describe('toggleTimerPause', () => {
+  it('does not restart a timer that was just stopped', async () => {
+    const timer = buildTimer('01-14 11:00', target);
+    const session = await createSessionAt('01-14 12:00', [timer]);
+    await finishTimer(session, timer);
+
+    await expect(toggleTimerPause(session, timer)).rejects.toMatchObject({ code: 'timer_not_running' });
+    expect(await getRunningTimer(session)).toBeNull();
   });
 });
 

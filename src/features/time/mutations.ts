@@ -64,10 +64,19 @@ export async function startTimer(session: Session, target: TimerTarget): Promise
   await saveChanges(session, [buildPutChange(await buildNewTimer(session, target))]);
 }
 
-export function toggleTimerPause(session: Session, timer: TimeEntry): Promise<void> {
+/** A screen can still show a timer that a first tap, or another phone, has just changed. */
+async function readCurrentTimer(session: Session, shownTimer: TimeEntry): Promise<TimeEntry> {
+  const timer = await getRunningTimer(session);
+  if (timer?.id !== shownTimer.id) throw new RuleError('timer_not_running');
+  return timer;
+}
+
+export async function toggleTimerPause(session: Session, shownTimer: TimeEntry): Promise<void> {
+  const timer = await readCurrentTimer(session, shownTimer);
+  if (!timer.pausedAt !== !shownTimer.pausedAt) return;
   const now = session.device.getNow();
   const change = buildPutChange(timer.pausedAt ? resumeTimer(timer, now) : pauseTimer(timer, now));
-  return saveChanges(session, [{ ...change, replacesRejected: true }]);
+  await saveChanges(session, [{ ...change, replacesRejected: true }]);
 }
 
 /**
@@ -80,12 +89,13 @@ export async function planTimerStop(session: Session, timer: TimeEntry): Promise
   return violation || needsEndConfirmation(entry) ? null : entry;
 }
 
-/** Stops `timer` now, and starts one for `nextTarget` at the same minute. Like `planTimerStop`, it can return null. */
+/** Stops the timer now, and starts one for `nextTarget` at the same minute. Like `planTimerStop`, it can return null. */
 export async function finishTimer(
   session: Session,
-  timer: TimeEntry,
+  shownTimer: TimeEntry,
   nextTarget?: TimerTarget,
 ): Promise<Stopped | null> {
+  const timer = await readCurrentTimer(session, shownTimer);
   const entry = await planTimerStop(session, timer);
   if (!entry) return null;
   const changes = buildStopTimerChanges(session, timer, entry.end, await getTimeZone(session));

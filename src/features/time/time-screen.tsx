@@ -9,8 +9,7 @@ import { QueryFallback } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { ClockWarning } from '@/features/sync/conflict-banner';
 import { useFormat } from '@/i18n/use-format';
-import { getInstant, getWeekStart, type Day } from '@/lib/dates';
-import { useAccount } from '@/session/session-context';
+import { getWeekStart, type Day } from '@/lib/dates';
 
 import { DayHeader } from './day-header';
 import { useRunningTimer, useWeekSummary } from './queries';
@@ -19,12 +18,9 @@ import { TimeEntryRow } from './time-entry-row';
 import { TimerCard } from './timer-card';
 import { WeekCard } from './week-card';
 
-const EARLIER_WEEK_START_TIME = '09:00';
-
 export function TimeScreen() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { timeZone } = useAccount();
   const { today } = useFormat();
   const timer = useRunningTimer().data;
   const [isStarting, setIsStarting] = useState(false);
@@ -47,12 +43,6 @@ export function TimeScreen() {
     setOtherWeekStart(getWeekStart(day) === getWeekStart(today) ? undefined : getWeekStart(day));
   }
 
-  function addEntry() {
-    const start =
-      otherWeekStart && getInstant(otherWeekStart, EARLIER_WEEK_START_TIME, timeZone).toISOString();
-    navigate('TimeEntryEditor', { start });
-  }
-
   const actions = (
     <>
       {otherWeekStart && (
@@ -63,7 +53,11 @@ export function TimeScreen() {
         label={t('navigation.statements')}
         onPress={() => navigate('Statement')}
       />
-      <IconButton icon="add" label={t('time.form.titles.add')} onPress={addEntry} />
+      <IconButton
+        icon="add"
+        label={t('time.form.titles.add')}
+        onPress={() => navigate('TimeEntryEditor', { day: otherWeekStart })}
+      />
     </>
   );
   const header = (

@@ -25,27 +25,14 @@ export function WeekCard({ week, onSelectDay }: { week: WeekSummary; onSelectDay
   const hasNextWeek = week.lastDay < addDays(today, 1);
   return (
     <Card className="gap-2">
-      <View className="flex-row items-start">
-        <View className="flex-1 gap-0.5">
-          <Text variant="overline" color="foreground-muted">
-            {t('time.week.label', {
-              weekNumber: week.weekNumber,
-              range: formatDayRange(week.firstDay, week.lastDay),
-            })}
-          </Text>
-          <Text variant="title" isTabular>
-            {t('time.hours', { duration: formatDuration(week.workedMinutes) })}
-          </Text>
-          {week.workedMinutes > 0 && (
-            <View className="items-start">
-              <Pill
-                tone="primary"
-                label={t('time.week.billable', { duration: formatDuration(week.billableMinutes) })}
-              />
-            </View>
-          )}
-        </View>
-        <View className="-mr-2 -mt-2 flex-row">
+      <View className="-my-2 flex-row items-center">
+        <Text variant="overline" color="foreground-muted" className="flex-1">
+          {t('time.week.label', {
+            weekNumber: week.weekNumber,
+            range: formatDayRange(week.firstDay, week.lastDay),
+          })}
+        </Text>
+        <View className="-mr-3 flex-row">
           <IconButton
             icon="chevron-back"
             variant="ghost"
@@ -60,6 +47,17 @@ export function WeekCard({ week, onSelectDay }: { week: WeekSummary; onSelectDay
             onPress={() => onSelectDay(addDays(week.lastDay, 1))}
           />
         </View>
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="title" isTabular>
+          {t('time.hours', { duration: formatDuration(week.workedMinutes) })}
+        </Text>
+        {week.workedMinutes > 0 && (
+          <Pill
+            tone="primary"
+            label={t('time.week.billable', { duration: formatDuration(week.billableMinutes) })}
+          />
+        )}
       </View>
       <View className="flex-row items-end">
         {week.days.map((day) => (

@@ -94,6 +94,7 @@ export const en = {
     statement_not_open: 'This month is already submitted or locked.',
     time_entry_overlap: 'Overlaps an existing entry',
     timer_already_running: 'A timer is already running',
+    timer_not_running: 'This timer is already stopped.',
   },
 };
 
@@ -194,5 +195,6 @@ export const de: typeof en = {
     statement_not_open: 'Dieser Monat ist bereits eingereicht oder abgeschlossen.',
     time_entry_overlap: 'Überschneidet sich mit einem anderen Eintrag',
     timer_already_running: 'Es läuft bereits ein Timer',
+    timer_not_running: 'Dieser Timer ist bereits gestoppt.',
   },
 };

@@ -43,11 +43,16 @@ export function usePlanningItems(): ItemsByKind {
     detail: formatDayRange(startDate, endDate),
     open: () => openRecord({ entity: 'absence', recordId: id }),
   });
+  const buildDecisionItem = (absence: Absence): AttentionItem => ({
+    ...buildAbsenceItem(absence),
+    title: `${formatDayRange(absence.startDate, absence.endDate)}: ${t(`absences.statuses.${absence.status}`)}`,
+    detail: t(`absences.kinds.${absence.kind}`),
+  });
 
   const ownItems: ItemsByKind = {
     coverRequests: pool.coverRequests?.map(buildAssignmentItem),
     absenceDecisions: listAlerts('absence_decided').flatMap(({ absence }) =>
-      absence ? { ...buildAbsenceItem(absence), title: t(`absences.statuses.${absence.status}`) } : [],
+      absence ? buildDecisionItem(absence) : [],
     ),
     cancelledBookings: listAlerts('booking_cancelled').flatMap(({ booking, ...alert }) =>
       booking && hasNotEnded(booking)

@@ -1,20 +1,30 @@
 import type { TimeEntry } from '@/api/schema';
 import { getRecord } from '@/database/read-records';
-import { addMinutes, getEpochMs, getMonth, MINUTE_MS, truncateToMinute } from '@/lib/dates';
+import {
+  addMinutes,
+  getDay,
+  getDayRange,
+  getInstant,
+  getMonth,
+  MINUTE_MS,
+  truncateToMinute,
+  type Day,
+} from '@/lib/dates';
 import type { Session } from '@/session/session';
 import { listUnsentRecords } from '@/sync/outbox-items';
 
-import { addDocumentationIds, getRunningTimer, getTimeZone, readRuleContext } from '../reads';
+import { addDocumentationIds, getRunningTimer, getTimeZone, listOwnEntries, readRuleContext } from '../reads';
 import { isStopped, type Stopped } from '../rules/duration';
 import { getTimerEnd, stopTimer } from '../rules/timer';
+import { DEFAULT_DURATION_MINUTES, findFreeRange } from './free-range';
 
-const DEFAULT_DURATION_MINUTES = 60;
+const DEFAULT_END_TIME = '10:00';
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
 /** `id` opens an entry, or stops a running timer. The other parameters prefill a new entry. */
 export type EditorParams = Partial<
   Pick<TimeEntry, 'id' | 'clientId' | 'assignmentId' | 'docId' | 'start' | 'end'>
->;
+> & { day?: Day };
 
 /** The entry as it is when the editor opens. A `view` is in a submitted or locked month. */
 export interface Draft {
@@ -23,24 +33,29 @@ export interface Draft {
   replacesRejected: boolean;
 }
 
-/** The hour before now or before the running timer, without the part that is booked already. */
-async function suggestTimes(session: Session, id: string): Promise<{ start: Date; end: Date }> {
-  const timer = await getRunningTimer(session);
+/** The hour before now or before the running timer, or the morning of `day`. */
+async function getPreferredRange(session: Session, day: Day | undefined, timeZone: string) {
   const quarterHourMs = Math.floor(session.device.getNow().getTime() / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
-  const end = new Date(timer?.start ?? quarterHourMs);
-  const { otherEntries } = await readRuleContext(session, { id, start: end.toISOString() });
-  const earlierEnds = otherEntries
-    .filter((entry) => new Date(entry.start) <= end)
-    .map((entry) => getEpochMs(entry.end));
-  const start = new Date(Math.max(addMinutes(end, -DEFAULT_DURATION_MINUTES).getTime(), ...earlierEnds));
-  return { start, end: start < end ? end : addMinutes(start, DEFAULT_DURATION_MINUTES) };
+  const end = day
+    ? getInstant(day, DEFAULT_END_TIME, timeZone)
+    : new Date((await getRunningTimer(session))?.start ?? quarterHourMs);
+  return { start: addMinutes(end, -DEFAULT_DURATION_MINUTES), end };
 }
 
-async function buildNewEntry(session: Session, params: EditorParams): Promise<Stopped> {
+async function suggestTimes(session: Session, day: Day | undefined, timeZone: string) {
+  const range = await getPreferredRange(session, day, timeZone);
+  const endDay = getDay(range.end, timeZone);
+  const dayRange = getDayRange(endDay, endDay, timeZone);
+  const entries = await listOwnEntries(session, dayRange.start, dayRange.end);
+  return findFreeRange(range, dayRange, entries.filter(isStopped));
+}
+
+async function buildNewEntry(session: Session, { day, ...params }: EditorParams): Promise<Stopped> {
   const id = session.device.generateId();
+  const timeZone = await getTimeZone(session);
   const { start, end } = params.start
     ? { start: params.start, end: params.end ?? addMinutes(params.start, DEFAULT_DURATION_MINUTES) }
-    : await suggestTimes(session, id);
+    : await suggestTimes(session, day, timeZone);
   return {
     ...params,
     id,
@@ -50,7 +65,7 @@ async function buildNewEntry(session: Session, params: EditorParams): Promise<St
     end: truncateToMinute(end).toISOString(),
     breakMin: 0,
     source: 'manual',
-    month: getMonth(start, await getTimeZone(session)),
+    month: getMonth(start, timeZone),
     billableMinutes: 0,
     revision: 0,
   };
