@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays, addMinutes, addMonths } from '@/lib/dates';
 
 import {
+  expect,
   getTimestamp,
   getToday,
   test,
@@ -18,6 +19,7 @@ const staffKeysByRole = { caseworker: 'jana', coordinator: 'marek', manager: 'sa
 const lastNames = ['Schulze-Delitzsch', 'Brandt', 'Kowalski', 'Nasser', 'Schäfer', 'Richter'];
 
 async function captureWholeDashboard(phone: Phone, name: string): Promise<void> {
+  await expect(phone.getText('Open tasks')).toBeVisible();
   await captureScreen(phone, name);
   await phone.getText('Open tasks').evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
   await captureScreen(phone, `${name}-scrolled`);
@@ -79,7 +81,9 @@ async function createTeamBacklog(organisation: TestOrganisation): Promise<void> 
 
 for (const role of ['caseworker', 'coordinator', 'manager'] as const) {
   test(`dashboard: ${role}, empty and normal`, async ({ openPhone }) => {
-    await captureScreen(await openPhone(getEmptyLogin(staffKeysByRole[role])), `dashboard-${role}-empty`);
+    const phone = await openPhone(getEmptyLogin(staffKeysByRole[role]));
+    await expect(phone.getText('No open tasks')).toBeVisible();
+    await captureScreen(phone, `dashboard-${role}-empty`);
     await captureWholeDashboard(await openPhone(getSeedLogin(staffKeysByRole[role])), `dashboard-${role}`);
   });
 
@@ -103,7 +107,9 @@ test('dashboard: running timer, offline', async ({ organisation, openPhone }) =>
   await planVisit(user, await organisation.createClient([user]), 19);
   const phone = await openPhone(user);
   await phone.setOffline(true);
+  await expect(phone.getText('No open tasks')).toBeVisible();
   await captureScreen(phone, 'dashboard-timer');
   await phone.tap('Stop');
+  await expect(phone.getButton('Start timer')).toBeEnabled();
   await captureScreen(phone, 'dashboard-timer-stopped');
 });

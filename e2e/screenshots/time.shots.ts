@@ -1,12 +1,13 @@
 import { addMinutes } from '@/lib/dates';
 
-import { getToday, test } from '../support/fixtures';
+import { expect, getToday, test } from '../support/fixtures';
 import { captureScreen, getEmptyLogin, getSeedLogin } from '../support/screenshots';
 import { bookTime, startTimerAt } from '../support/time';
 
 test('time: weeks and editor', async ({ openPhone }) => {
   const phone = await openPhone(getSeedLogin('jana'));
   await phone.tapTab('Time');
+  await expect(phone.getButton('Previous week')).toBeVisible();
   await captureScreen(phone, 'time-this-week');
   await phone.tap('Start');
   await captureScreen(phone, 'time-start-sheet');
@@ -20,6 +21,7 @@ test('time: weeks and editor', async ({ openPhone }) => {
 test('time: empty', async ({ openPhone }) => {
   const phone = await openPhone(getEmptyLogin('jana'));
   await phone.tapTab('Time');
+  await expect(phone.getButton('Previous week')).toBeVisible();
   await captureScreen(phone, 'time-empty');
 });
 
@@ -44,6 +46,7 @@ test('time: hints, edit, overlap and pending', async ({ organisation, openPhone 
   await captureScreen(phone, 'time-overlap');
   await phone.tap('Start at 16:30');
   await phone.tap('Save 1:00 h');
+  await expect(phone.getButton(/16:30–17:30/)).toBeVisible();
   await captureScreen(phone, 'time-hints-pending');
 });
 
@@ -52,14 +55,17 @@ test('time: running, switch, bar and paused', async ({ organisation, openPhone }
   await startTimerAt(user, await organisation.createClient([user]), addMinutes(new Date(), -48));
   const phone = await openPhone(user);
   await phone.tapTab('Time');
+  await expect(phone.getButton('Previous week')).toBeVisible();
   await captureScreen(phone, 'time-running');
   await phone.tap('Switch timer');
   await captureScreen(phone, 'time-switch');
   await phone.tap('Close');
   await phone.tap('Pause');
+  await expect(phone.getButton('Resume')).toBeVisible();
   await captureScreen(phone, 'time-paused');
   await phone.tap('Resume');
   await phone.tapTab('Clients');
+  await expect(phone.getButton(/^Timer running/)).toBeVisible();
   await captureScreen(phone, 'time-bar');
 });
 
