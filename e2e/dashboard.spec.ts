@@ -19,6 +19,7 @@ test('from the next appointment, a timed, signed and finalised visit takes at mo
   await phone.tap('Document');
   await writeNotes(phone, 'Der Morgenplan hängt am Kühlschrank.');
   await signVisit(phone);
+  await expect(phone.getButton(/^Selin Özdemir/)).toBeVisible();
   await finaliseEntry(phone);
 
   expect(phone.tapCount).toBeLessThanOrEqual(7);
