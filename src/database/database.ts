@@ -21,6 +21,10 @@ export interface Database extends Queryable {
   close(): Promise<void>;
 }
 
+class StorageFullError extends Error {
+  readonly code = 'storage_full';
+}
+
 /** Queues all work on one connection, so that no query lands inside another caller's transaction. */
 export function createDatabase(connection: SqlConnection): Database {
   const changes = createEmitter<Set<Topic>>();
@@ -44,6 +48,9 @@ export function createDatabase(connection: SqlConnection): Database {
     } catch (error) {
       // SQLite has rolled back by itself after some errors, such as a full disk.
       await connection.execute('ROLLBACK').catch(() => undefined);
+      // expo-sqlite passes on SQLite's message but not its result code.
+      if (String(error).includes('database or disk is full'))
+        throw new StorageFullError('the transaction found no free space', { cause: error });
       throw error;
     }
     if (topics.size > 0) changes.emit(topics);

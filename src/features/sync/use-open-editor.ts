@@ -13,6 +13,7 @@ const editorsByEntity = {
   notice: 'NoticeEditor',
   task: 'TaskEditor',
   time_entry: 'TimeEntryEditor',
+  vehicle: 'VehicleEditor',
   vehicle_booking: 'VehicleBookingEditor',
 } as const satisfies Partial<Record<Entity, keyof Routes>>;
 

@@ -57,6 +57,7 @@ export const en = {
     time: 'Time',
   },
   errors: {
+    storage_full: 'Your phone’s storage is full. Free some space and try again.',
     body_too_large: 'This is too long to send. Please shorten it.',
     client_closed: 'This client’s file was closed before that date.',
     forbidden: 'You are not allowed to do this.',
@@ -129,6 +130,7 @@ export const de: typeof en = {
     time: 'Zeiten',
   },
   errors: {
+    storage_full: 'Der Speicher Ihres Telefons ist voll. Schaffen Sie Platz und versuchen Sie es erneut.',
     body_too_large: 'Das ist zu lang zum Senden. Bitte kürzen Sie den Text.',
     client_closed: 'Die Akte wurde vor diesem Datum geschlossen.',
     forbidden: 'Dafür fehlt Ihnen die Berechtigung.',
