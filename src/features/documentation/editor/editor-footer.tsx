@@ -9,10 +9,11 @@ import { useAction } from '@/components/use-action';
 import { useIsOnline, useSession } from '@/session/session-context';
 
 import { finaliseDraft } from '../mutations';
+import { readSignatures } from '../queries';
 import { getExcerpt } from '../rules/body-html';
 import type { DraftEditor } from './use-draft-editor';
 
-export function useFinalisation({ writer, signatures }: DraftEditor) {
+export function useFinalisation({ writer }: DraftEditor) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const session = useSession();
@@ -22,6 +23,8 @@ export function useFinalisation({ writer, signatures }: DraftEditor) {
     await writer.saveDraft();
     if (!isOnline) throw new NetworkError('finalising needs a connection');
     const { draft } = writer.store.getState();
+    // The rendered signatures lag behind one that was confirmed a moment ago.
+    const signatures = await readSignatures(session.database, draft.id);
     const warnings = [
       !getExcerpt(draft.bodyHtml) && t('documentation.finalise.withoutNotes'),
       signatures.valid.length + signatures.inherited.length === 0 &&

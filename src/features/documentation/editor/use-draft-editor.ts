@@ -8,7 +8,7 @@ import { useConfirm } from '@/components/confirm';
 import { useToast } from '@/components/toast';
 import { useSession } from '@/session/session-context';
 
-import { useSignatures } from '../queries';
+import { readSignatures, useSignatures } from '../queries';
 import type { Draft } from '../rules/draft';
 import { listVoidedByChange } from '../rules/signature-scope';
 import { createDraftWriter } from './draft-writer';
@@ -24,8 +24,10 @@ export function useDraftEditor(start: EditorStart) {
   const state = useStore(writer.store);
   const signatures = useSignatures(start.draft.id);
   const [voidableIds, setVoidableIds] = useState<string[]>([]);
-  const protectedSignatures = signatures.valid.filter((signature) => !voidableIds.includes(signature.id));
-  const contentSignatures = protectedSignatures.filter((signature) => signature.signatureScope === 'content');
+  const isProtected = (signature: Signature) => !voidableIds.includes(signature.id);
+  const contentSignatures = signatures.valid.filter(
+    (signature) => signature.signatureScope === 'content' && isProtected(signature),
+  );
 
   useEffect(() => {
     const flushChanges = () =>
@@ -55,9 +57,10 @@ export function useDraftEditor(start: EditorStart) {
 
   /** Resolves to false if the user keeps a signature instead. */
   async function requestChange(values: Partial<Draft>): Promise<boolean> {
+    const { valid } = await readSignatures(session.database, start.draft.id);
     const { draft } = writer.store.getState();
     const isConfirmed = await confirmVoiding(
-      listVoidedByChange(protectedSignatures, draft, { ...draft, ...values }),
+      listVoidedByChange(valid.filter(isProtected), draft, { ...draft, ...values }),
     );
     if (isConfirmed) writer.changeDraft(values);
     return isConfirmed;
