@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { addDays } from '@/lib/dates';
 
+import { createRotatedPhoto, pickFile } from './support/files';
 import { expect, getTimestamp, getToday, queryServerDatabase, test, withId } from './support/fixtures';
 import { createBooking, createVehicle, getRunningSlot, openFleet, pickSlotStart } from './support/fleet';
 
@@ -89,7 +90,10 @@ test('shows an offline booking as not confirmed until the server accepts it', as
   expect(await listServerBookings(vehicleId)).toHaveLength(1);
 });
 
-test('turns a damage report into a task for the coordinator', async ({ organisation, openPhone }) => {
+test('turns a damage report with a photo into a task for the coordinator', async ({
+  organisation,
+  openPhone,
+}) => {
   const driver = await organisation.createUser();
   const coordinator = await organisation.createUser('coordinator', { language: 'en' });
   await createBooking(driver, { vehicleId: await createVehicle(organisation), ...getRunningSlot() });
@@ -102,10 +106,15 @@ test('turns a damage report into a task for the coordinator', async ({ organisat
   await phone.fill('Odometer reading', '48042');
   await phone.tap(phone.page.getByRole('switch', { name: 'Report damage' }));
   await phone.fill('What is damaged?', 'Scratch on the rear door');
+  await phone.tap('File');
+  await pickFile(phone, 'Choose photos', 'door.jpg', await createRotatedPhoto(phone.page, 400, 300));
+  await expect(phone.getText('door.jpg')).toBeVisible();
   await phone.tap('Return vehicle');
 
   await expect(phone.getText('48,042 km')).toBeVisible();
-  await expect(
-    coordinatorPhone.page.getByRole('checkbox', { name: 'Check damage: Polo · KS-LH 204' }),
-  ).toBeVisible();
+  await coordinatorPhone.tapTab('More');
+  await coordinatorPhone.tap(/^Tasks/);
+  await coordinatorPhone.tap(/^Check damage: Polo · KS-LH 204/);
+  await coordinatorPhone.tap('Trip and damage report');
+  await expect(coordinatorPhone.getText('door.jpg')).toBeVisible();
 });

@@ -111,6 +111,9 @@ test('coordinator', async ({ openPhone }) => {
   await phone.tap('Trips and kilometres');
   await phone.tap('Previous month');
   await captureScreen(phone, 'fleet-trips');
+  const download = phone.page.waitForEvent('download');
+  await phone.tap('Export for Excel');
+  expect((await download).suggestedFilename()).toMatch(/^Fahrten_.*\.xlsx$/);
   await phone.setOffline(true);
   await phone.tap('Previous month');
   await captureScreen(phone, 'fleet-trips-offline');

@@ -54,6 +54,15 @@ describe('listAvailabilities', () => {
     expect(listAvailabilities(schedules, booking).map(({ id }) => id)).toEqual(['bus', 'polo']);
   });
 
+  it('lists taken vehicles by their next free time', () => {
+    const bus = {
+      vehicle: buildVehicle({ id: 'bus' }),
+      bookings: [buildBooking(buildSlot('09:00', '11:00'))],
+    };
+
+    expect(listAvailabilities([polo, bus], booking).map(({ id }) => id)).toEqual(['bus', 'polo']);
+  });
+
   it('ignores the edited booking', () => {
     expect(listAvailabilities([polo], booking, booking.id)).toMatchObject([{ conflicts: [] }]);
   });

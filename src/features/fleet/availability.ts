@@ -1,5 +1,5 @@
 import type { Vehicle, VehicleBooking, VehicleEquipment } from '@/api/schema';
-import { addMinutes, doRangesOverlap, getMinutesBetween } from '@/lib/dates';
+import { addMinutes, doRangesOverlap, getEpochMs, getMinutesBetween } from '@/lib/dates';
 
 import { getSlotErrorCode, moveSlot, type Slot } from './slot';
 
@@ -31,7 +31,7 @@ export function findFreeSlot(bookings: Slot[], slot: Slot): Slot {
   return candidate;
 }
 
-/** Free vehicles come first. `editedBookingId` is ignored, since a booking does not overlap itself. */
+/** The earliest free vehicle comes first. `editedBookingId` is ignored, since a booking does not overlap itself. */
 export function listAvailabilities(
   schedules: VehicleSchedule[],
   slot: Slot,
@@ -42,10 +42,7 @@ export function listAvailabilities(
     const conflicts = bookings.filter((booking) => doRangesOverlap(booking, slot));
     return { id: vehicle.id, vehicle, bookings, conflicts, freeSlot: findFreeSlot(bookings, slot) };
   });
-  return [
-    ...availabilities.filter(isFree),
-    ...availabilities.filter((availability) => !isFree(availability)),
-  ];
+  return availabilities.sort((a, b) => getEpochMs(a.freeSlot.start) - getEpochMs(b.freeSlot.start));
 }
 
 export function isFree(availability: Availability): boolean {

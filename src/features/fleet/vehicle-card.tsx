@@ -35,6 +35,7 @@ export function VehicleCard({ availability, slot, isSelected, onSelect }: Vehicl
   const day = getDay(slot.start, timeZone);
   const isAvailable = isFree(availability);
   const isFreeThatDay = getDay(freeSlot.start, timeZone) === day;
+  const showsFreeSlot = isSelected && isFreeThatDay;
   const freeTime = formatStart(freeSlot, slot);
   const takenLabel = isFreeThatDay ? t('fleet.find.freeAt', { time: freeTime }) : t('fleet.find.taken');
 
@@ -74,8 +75,8 @@ export function VehicleCard({ availability, slot, isSelected, onSelect }: Vehicl
           <Timeline
             scale={scale}
             bookings={bookings}
-            slot={isSelected ? freeSlot : slot}
-            isSelected={isSelected}
+            slot={showsFreeSlot ? freeSlot : slot}
+            isSelected={showsFreeSlot}
           />
           <TimelineTicks scale={scale} />
         </View>
