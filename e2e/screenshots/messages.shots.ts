@@ -10,6 +10,8 @@ import {
 } from '../support/messages';
 import { captureScreen, getEmptyLogin, getSeedLogin } from '../support/screenshots';
 
+const LARGE_SYNC_TIMEOUT_MS = 120_000;
+
 test('threads', async ({ openPhone }) => {
   const phone = await openPhone(getSeedLogin('jana'));
   await openMessages(phone);
@@ -97,7 +99,9 @@ test('thread of 10,000 messages', async ({ organisation, openPhone }) => {
   const threadId = await createThread(marek, [jana], 'Team Nord');
   await insertMessages(marek, threadId, 10_000);
   await (await jana.getApi()).POST('/threads/{id}/read', { ...withId(threadId), body: { sequence: 9_920 } });
-  const phone = await openPhone(jana);
+  const phone = await openPhone();
+  await phone.submitSignIn(jana.organisationCode, jana.username);
+  await expect(phone.getText('Synced')).toBeVisible({ timeout: LARGE_SYNC_TIMEOUT_MS });
   await openMessages(phone);
   await expect(phone.getText('Marek: Message 10000')).toBeVisible();
   await phone.tap(/Team Nord/);

@@ -70,7 +70,7 @@ export function GroupDetailsScreen({ route, navigation }: RouteProps<'GroupDetai
       title={t('messages.groupDetails')}
       actions={
         <IconButton
-          icon="pencil-outline"
+          icon="create-outline"
           label={t('messages.renameGroup')}
           onPress={() => setIsRenaming(true)}
         />

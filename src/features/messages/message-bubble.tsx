@@ -64,7 +64,7 @@ export function MessageBubble({ message, deliveryText, senderName }: MessageBubb
       <View
         className={joinClasses(
           'gap-0.5 rounded-[18px] border px-3 pb-1.5 pt-2',
-          hasFiles ? 'w-[85%]' : 'max-w-[82%]',
+          hasFiles ? 'w-[90%]' : 'max-w-[82%]',
           look.className,
         )}
       >

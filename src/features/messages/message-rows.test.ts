@@ -34,6 +34,12 @@ describe('findFirstUnreadIndex', () => {
     expect(findFirstUnreadIndex(messages, { readSequence: 1, lastUnreadSequence: 4 }, TEST_USER_ID)).toBe(1);
   });
 
+  it('finds none before the page with the first unread message is loaded', () => {
+    const range = { readSequence: 1, lastUnreadSequence: 4 };
+
+    expect(findFirstUnreadIndex(messages.slice(0, 2), range, TEST_USER_ID)).toBe(-1);
+  });
+
   it('ignores messages that arrived after the thread opened', () => {
     expect(findFirstUnreadIndex(messages, { readSequence: 1, lastUnreadSequence: 0 }, TEST_USER_ID)).toBe(-1);
   });

@@ -39,8 +39,10 @@ export interface UnreadRange {
   lastUnreadSequence: number;
 }
 
-/** The index of the oldest unread message from a colleague, or -1. */
+/** The index of the oldest unread message from a colleague. It is -1 if there is none or it is not loaded yet. */
 export function findFirstUnreadIndex(messages: ThreadMessage[], range: UnreadRange, userId: string): number {
+  const oldestSequence = messages.at(-1)?.sequence ?? 0;
+  if (oldestSequence > range.readSequence + 1) return -1;
   return messages.findLastIndex(
     ({ senderId, sequence }) =>
       senderId !== userId && sequence > range.readSequence && sequence <= range.lastUnreadSequence,

@@ -38,7 +38,7 @@ export function NoticeActions({ notice }: { notice: Notice }) {
     <ListGroup>
       <ListItem
         title={t('common.edit')}
-        leading={<IconTile icon="pencil-outline" size={36} />}
+        leading={<IconTile icon="create-outline" size={36} />}
         onPress={() => navigation.navigate('NoticeEditor', { id: notice.id })}
       />
       <ListItem

@@ -46,7 +46,7 @@ export const de: typeof en = {
     pinned: 'Angeheftet',
     post: 'Veröffentlichen',
     read: 'Gelesen',
-    readBy: '{{readerCount}} von {{recipientCount}} gelesen',
+    readBy: 'Gelesen: {{readerCount}} von {{recipientCount}}',
     title: 'Titel',
     unpin: 'Nicht mehr anheften',
     unread: 'Neu',
