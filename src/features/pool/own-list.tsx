@@ -9,8 +9,9 @@ import { QueryFallback } from '@/components/query-state';
 import { SectionHeader } from '@/components/section-header';
 import type { Cached } from '@/database/read-records';
 import { useNow } from '@/device/device-context';
+import { MAX_ENTRY_MINUTES } from '@/features/calendar/entry-times';
 import { useFormat } from '@/i18n/use-format';
-import { getDayStart, getEpochMs } from '@/lib/dates';
+import { addMinutes, getDayStart, getEpochMs } from '@/lib/dates';
 import { useRecords } from '@/session/queries';
 import { useAccount } from '@/session/session-context';
 import { useUserName } from '@/session/users';
@@ -27,14 +28,12 @@ export function OwnList() {
   const { today } = useFormat();
   const nowMs = useNow().getTime();
   const { ownReleases = [] } = usePool();
-  const query = useRecords('assignment', {
-    userId: user.id,
-    status: 'scheduled',
-    endsAfter: getDayStart(today, timeZone),
-  });
+  const startsFrom = addMinutes(getDayStart(today, timeZone), -MAX_ENTRY_MINUTES);
+  const query = useRecords('assignment', { userId: user.id, startsFrom });
   // The two queries finish apart, so a release can be in both for a moment.
   const upcoming = (query.data ?? []).filter(
-    ({ id, end }) => getEpochMs(end) > nowMs && !ownReleases.some((release) => release.id === id),
+    ({ id, status, end }) =>
+      status === 'scheduled' && getEpochMs(end) > nowMs && !ownReleases.some((release) => release.id === id),
   );
   return (
     <CardList
