@@ -29,12 +29,12 @@ export function CancelEntryButton({ entry }: { entry: Entry }) {
     setIsOpen(false);
     await cancelEntries(session, entries);
     navigation.goBack();
-    showToast({ message: t('calendar.cancelled') });
     for (const { entity, record } of entries) {
       await offerBookingCancellation(
         entity === 'assignment' ? { assignmentId: record.id } : { calendarItemId: record.id },
       );
     }
+    showToast({ message: t('calendar.cancelled') });
   });
 
   if (!canCancelEntry(entry, user)) return null;

@@ -71,10 +71,10 @@ function ReleaseForm({ assignment }: { assignment: Assignment }) {
   const release = useAction(
     async (values: ReleaseValues) => {
       await releaseAssignment(session, assignment, { ...values, coverRecipientId: recipientId || undefined });
-      const sentMessage = t(recipientId ? 'pool.requested' : 'pool.released');
-      showToast({ message: isOnline ? sentMessage : t('pool.releasedOffline') });
       closeScreen();
       await offerBookingCancellation({ assignmentId: assignment.id });
+      const sentMessage = t(recipientId ? 'pool.requested' : 'pool.released');
+      showToast({ message: isOnline ? sentMessage : t('pool.releasedOffline') });
     },
     { showsErrorInPlace: true },
   );
