@@ -110,6 +110,7 @@ test('a visit from start to correction', async ({ organisation, openPhone }) => 
   await phone.fill('What worries you?', 'Mia berichtet, abends oft allein zu sein.');
   await captureScreen(phone, 'documentation-concern-form');
   await phone.tap('Alert coordinators');
+  await phone.getText(/^Nobody has seen this yet/).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'documentation-editor-concern');
 
   await finaliseEntry(phone);
@@ -117,6 +118,7 @@ test('a visit from start to correction', async ({ organisation, openPhone }) => 
   await phone.fill('Reason for the correction', 'Eine Vereinbarung fehlte.');
   await captureScreen(phone, 'documentation-correction-reason');
   await phone.tap('Continue');
+  await expect(getNotesInput(phone)).toBeVisible();
   await captureScreen(phone, 'documentation-correction');
 });
 

@@ -50,12 +50,15 @@ export function useOpenConcerns(clientId?: string) {
 
 /** An entry's own signatures and those that it inherits, each oldest first. */
 export async function readSignatures(source: Queryable, docId: string) {
-  const entry = await getRecord(source, 'documentation', docId);
-  const signatures = await listRecords(source, 'signature', { parentId: docId });
+  const [entry, signatures] = await Promise.all([
+    getRecord(source, 'documentation', docId),
+    listRecords(source, 'signature', { parentId: docId }),
+  ]);
+  const inheritedIds = entry?.inheritedSignatureIds ?? [];
   return {
     valid: signatures.filter((signature) => isValidSignature(signature, entry)),
     voided: signatures.filter((signature) => !isValidSignature(signature, entry)),
-    inherited: await listRecords(source, 'signature', { ids: entry?.inheritedSignatureIds ?? [] }),
+    inherited: inheritedIds.length > 0 ? await listRecords(source, 'signature', { ids: inheritedIds }) : [],
   };
 }
 

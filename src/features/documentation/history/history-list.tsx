@@ -1,29 +1,24 @@
 import type { TFunction } from 'i18next';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Banner } from '@/components/banner';
 import { IconButton } from '@/components/button';
 import { CardList } from '@/components/card-list';
-import { Chip, ChipRow } from '@/components/chip';
 import { EmptyState } from '@/components/empty-state';
 import { QueryFallback } from '@/components/query-state';
 import { SectionHeader } from '@/components/section-header';
-import { SearchField } from '@/components/text-field';
 import { getErrorText } from '@/i18n/error-text';
 import type { Format } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
 import { addDays, getDay, getWeekStart } from '@/lib/dates';
 import { useAccount } from '@/session/session-context';
 
-import { documentationTypes } from '../documentation-types';
 import { useHistoryDownload } from '../remote-queries';
 import { HistoryListItem } from './history-list-item';
 import type { HistoryFilter, HistoryRow } from './history-rows';
+import { HistorySearch } from './history-search';
 import { useHistory } from './use-history';
-
-const filters: HistoryFilter[] = ['all', 'drafts', ...documentationTypes, 'concerns', 'time'];
 
 /** This week, last week, then one group per month. */
 function groupByPeriod(rows: HistoryRow[], timeZone: string, format: Format, t: TFunction) {
@@ -70,24 +65,25 @@ export function HistoryList({ clientId, header }: { clientId: string; header?: R
     [groups],
   );
 
-  function toggleSearch() {
-    setIsSearchOpen(!isSearchOpen);
+  function closeSearch() {
+    setIsSearchOpen(false);
     setSearchText('');
     setFilter('all');
   }
 
-  const searchButton = (
+  const searchButton = !isSearchOpen && (
     <IconButton
-      icon={isSearchOpen ? 'close' : 'search-outline'}
+      icon="search-outline"
       variant="ghost"
-      label={t(isSearchOpen ? 'documentation.history.closeSearch' : 'documentation.history.openSearch')}
-      onPress={toggleSearch}
+      label={t('documentation.history.openSearch')}
+      onPress={() => setIsSearchOpen(true)}
       className="-my-3 -mr-2"
     />
   );
   const listHeader = (
     <>
-      {header}
+      {/* Without the header, the results are not behind the keyboard. */}
+      {!isSearchOpen && header}
       {!!download.error && rows.length > 0 && (
         <Banner
           tone="neutral"
@@ -98,27 +94,15 @@ export function HistoryList({ clientId, header }: { clientId: string; header?: R
         />
       )}
       {isSearchOpen && (
-        <View className="gap-3">
-          <SearchField
-            value={searchText}
-            onChange={setSearchText}
-            placeholder={t('documentation.history.search')}
-          />
-          <ChipRow>
-            {filters.map((name) => (
-              <Chip
-                key={name}
-                label={t(`documentation.history.filters.${name}`)}
-                isSelected={name === filter}
-                onPress={() => setFilter(name)}
-              />
-            ))}
-          </ChipRow>
-        </View>
+        <HistorySearch
+          searchText={searchText}
+          filter={filter}
+          onChangeText={setSearchText}
+          onChangeFilter={setFilter}
+          onClose={closeSearch}
+        />
       )}
-      {(isSearchOpen || rows.length > 0) && (
-        <SectionHeader variant="overline" title={groups[0]?.title ?? ''} trailing={searchButton} />
-      )}
+      {groups[0] && <SectionHeader variant="overline" title={groups[0].title} trailing={searchButton} />}
     </>
   );
 

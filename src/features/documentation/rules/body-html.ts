@@ -78,7 +78,7 @@ export function getExcerpt(bodyHtml: string): string {
   return extractText(bodyHtml, false).slice(0, EXCERPT_LENGTH);
 }
 
-/** Each heading is followed by an empty line to write in. */
+/** Each heading is followed by an empty line to write in, and another one separates the sections. */
 export function buildOutline(headings: string[]): string {
-  return headings.map((heading) => `<h3>${escapeText(heading)}</h3><br>`).join('');
+  return headings.map((heading) => `<h3>${escapeText(heading)}</h3><br>`).join('<br>');
 }

@@ -9,7 +9,6 @@ import { SwitchRow } from '@/components/switch-row';
 import { Text } from '@/components/text';
 import { useClientLookup } from '@/features/clients/queries';
 import { AttachmentList } from '@/features/files/attachment-list';
-import { joinParts } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
 import { useAccount } from '@/session/session-context';
 
@@ -41,7 +40,7 @@ export function CoveredValues({ draft, scope, stopsTimer, onChangeScope }: Cover
             type: t(`documentation.types.${draft.type}`),
             name: user.displayName,
           })}
-          subtitle={joinParts(client?.name, period)}
+          subtitle={`${client?.name ?? ''}\n${period}`}
           leading={<IconTile icon={documentationIcons[draft.type]} />}
         >
           {stopsTimer && !!draft.endedAt && (

@@ -62,9 +62,9 @@ export function SignatureCanvas({ strokes, onChange, statement }: SignatureCanva
         onLayout={({ nativeEvent: { layout } }) =>
           layout.width > 0 && setSize({ width: layout.width, height: layout.height })
         }
-        className="min-h-52 grow select-none overflow-hidden rounded-card border border-border bg-surface"
+        className="min-h-40 grow select-none overflow-hidden rounded-card border border-border bg-surface"
       >
-        <View pointerEvents="none" className="flex-1 justify-end gap-2 px-6 pb-[12%]">
+        <View pointerEvents="none" className="flex-1 justify-end gap-2 px-6 pb-4">
           {strokes.length === 0 && (
             <Text color="foreground-muted">{t('documentation.signature.signHere')}</Text>
           )}
