@@ -22,13 +22,16 @@ export function useOwnDrafts() {
 }
 
 /** Versions that repeat one wording count as one concern. */
-async function listOpenConcerns(source: Queryable, clientId?: string): Promise<Cached<'documentation'>[]> {
+export async function listOpenConcerns(
+  source: Queryable,
+  clientId?: string,
+): Promise<Cached<'documentation'>[]> {
   const rows = await source.query<RecordRow>(
     `SELECT data, is_pending FROM records
      WHERE entity = 'documentation' AND data ->> 'childProtectionConcern' AND data ->> 'concernAcknowledgedAt' IS NULL
-       AND client_id = coalesce(?, client_id)
+       ${clientId ? 'AND client_id = ?' : ''}
      ORDER BY start_at DESC`,
-    [clientId ?? null],
+    clientId ? [clientId] : [],
   );
   const entries = rows.map((row) => parseRecordRow<'documentation'>(row));
   return entries.filter(
