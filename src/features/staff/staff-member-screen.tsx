@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/button';
+import { Button, LinkButton } from '@/components/button';
 import { Card, ListGroup } from '@/components/card';
 import { QueryFallback } from '@/components/query-state';
 import { Screen } from '@/components/screen';
@@ -26,6 +27,7 @@ import { useStaff } from './queries';
 export function StaffMemberScreen({ route }: RouteProps<'StaffMember'>) {
   const { id } = route.params;
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const { user, timeZone } = useAccount();
   const { today } = useFormat();
   const openDirectThread = useOpenDirectThread();
@@ -70,7 +72,15 @@ export function StaffMemberScreen({ route }: RouteProps<'StaffMember'>) {
     >
       {isOutdated && <OutdatedTimesBanner fetchedAt={timesFetchedAt} />}
       <ProfileCard entry={entry} />
-      <SectionHeader title={t('staff.todaysPlan')} />
+      <SectionHeader
+        title={t('staff.todaysPlan')}
+        trailing={
+          <LinkButton
+            label={t('navigation.calendar')}
+            onPress={() => navigate('StaffCalendar', { userId: id })}
+          />
+        }
+      />
       <RowGroup
         emptyText={t('staff.nothingPlanned')}
         rows={agenda?.map((item) => (
