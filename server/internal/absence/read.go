@@ -37,6 +37,10 @@ func List(ctx context.Context, store *database.Store, actor access.Actor, params
 	if err != nil {
 		return api.AbsenceList{}, err
 	}
+	if params.UserID == nil && !actor.IsCoordinator() {
+		// The view admits only their own; the filter keeps the query on the index by user.
+		params.UserID = &actor.ID
+	}
 	limit := paging.GetLimit(params.Limit)
 	rows, err := store.Queries.PageReadableAbsences(ctx, queries.PageReadableAbsencesParams{
 		ReaderID: actor.ID, OrgID: actor.OrgID, UserID: params.UserID, Status: (*string)(params.Status),
