@@ -41,7 +41,7 @@ export const de: typeof en = {
     message: 'Nachricht',
     monthHours: 'Std. im Monat',
     weeklyHours: 'Std. pro Woche',
-    vacationLeft: 'Urlaubstage übrig',
+    vacationLeft: 'Urlaub übrig',
     todaysPlan: 'Heute geplant',
     nothingPlanned: 'Für heute ist nichts geplant.',
     upcomingAbsences: 'Anstehende Abwesenheiten',
