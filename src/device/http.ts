@@ -31,8 +31,9 @@ export function sendRequest(request: HttpRequest): Promise<HttpResponse> {
       const body = request.responseType === 'bytes' ? new Uint8Array(xhr.response) : xhr.responseText;
       resolve({ status: xhr.status, body });
     };
-    restartTimer();
+    // React Native encodes a binary body inside send(), which takes seconds for a large file.
     xhr.send(request.body as XMLHttpRequestBodyInit | undefined);
+    restartTimer();
   });
 }
 

@@ -1,9 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import type { MediaService } from './media-types';
 
-/** The system pickers need no permission, and hand over copies in the app's cache directory. */
+/** The system pickers need no permission, and hand over temporary copies. */
 export const pickerServices: Pick<MediaService, 'pickPhotos' | 'pickDocuments'> = {
   async pickPhotos(maxCount) {
     const { assets } = await launchImageLibraryAsync({
@@ -17,7 +18,8 @@ export const pickerServices: Pick<MediaService, 'pickPhotos' | 'pickDocuments'> 
     const { assets } = await getDocumentAsync({
       type: mimeTypes,
       multiple: true,
-      copyToCacheDirectory: true,
+      // iOS has made a copy already. After a second one, the first would stay on the disk unencrypted.
+      copyToCacheDirectory: Platform.OS !== 'ios',
       base64: false,
     });
     return (assets ?? []).map(({ uri, name }) => ({ uri, name }));

@@ -25,6 +25,13 @@ async function openEncryptedDatabase(directory: Directory, key: string): Promise
   return wrapSqliteDatabase(database);
 }
 
+async function decryptBytes(combinedBytes: Uint8Array, key: AESEncryptionKey): Promise<Uint8Array> {
+  const sealedData = AESSealedData.fromCombined(combinedBytes);
+  const bytes = await aesDecryptAsync(sealedData, key);
+  // On older Android versions, expo-crypto returns a buffer with tagSize zero bytes after the plaintext.
+  return bytes.subarray(0, sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize);
+}
+
 function createFileStore(directory: Directory, key: AESEncryptionKey): FileStore {
   return {
     async write(name, bytes) {
@@ -36,7 +43,7 @@ function createFileStore(directory: Directory, key: AESEncryptionKey): FileStore
     },
     async read(name) {
       const file = new File(directory, name);
-      return file.exists ? aesDecryptAsync(AESSealedData.fromCombined(await file.bytes()), key) : null;
+      return file.exists ? decryptBytes(await file.bytes(), key) : null;
     },
     async remove(name) {
       const file = new File(directory, name);
