@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 
 import {
+  addDays,
   doesClockTimeExist,
   getClockTime,
   getDay,
   getDayRange,
+  getInstant,
   getMinutesBetween,
   getWeekStart,
 } from './dates';
@@ -26,6 +28,20 @@ it('agrees with Intl about the wall clock for any instant', () => {
       expect(`${getDay(instant, BERLIN)} ${getClockTime(instant, BERLIN)}`).toBe(reference.format(instant));
     }),
     { seed: 2027, numRuns: 500 },
+  );
+});
+
+it('converts any wall-clock time of a year to an instant and back', () => {
+  const days = fc.integer({ min: 0, max: 364 }).map((dayCount) => addDays('2027-01-01', dayCount));
+  const times = fc.constantFrom('00:00', '04:15', '12:00', '23:59');
+  const timeZones = fc.constantFrom(BERLIN, 'America/Los_Angeles', 'Pacific/Auckland');
+
+  fc.assert(
+    fc.property(days, times, timeZones, (day, time, timeZone) => {
+      const instant = getInstant(day, time, timeZone);
+      expect([getDay(instant, timeZone), getClockTime(instant, timeZone)]).toEqual([day, time]);
+    }),
+    { seed: 2027, numRuns: 2000 },
   );
 });
 

@@ -73,6 +73,12 @@ export function getClockTime(instant: Instant, timeZone: string): ClockTime {
 export function getInstant(day: Day, time: ClockTime, timeZone: string): Date {
   const [year = 0, month = 1, dayOfMonth = 1] = day.split('-').map(Number);
   const [hour = 0, minute = 0] = time.split(':').map(Number);
+  const wallClockMs = Date.UTC(year, month - 1, dayOfMonth, hour, minute);
+  const dayIndex = Math.floor(wallClockMs / DAY_MS);
+  const offset = getOffsetAtUtcDayStart(dayIndex - 1, timeZone);
+  // A TZDate calls Intl several times, so it is kept for the days around a clock change.
+  if (offset === getOffsetAtUtcDayStart(dayIndex + 2, timeZone))
+    return new Date(wallClockMs - offset * MINUTE_MS);
   return new Date(new TZDate(year, month - 1, dayOfMonth, hour, minute, timeZone).getTime());
 }
 
