@@ -63,11 +63,12 @@ export const phoneServices: DeviceServices = {
     authenticate: async (promptMessage) =>
       (await LocalAuthentication.authenticateAsync({ promptMessage })).success,
   },
-  // Android hides the preview only together with screenshots.
+  // Android hides the preview only together with screenshots. The library ignores a key that it
+  // already holds, which would leave a recreated activity unprotected.
   hideInAppSwitcher: () =>
     Platform.OS === 'ios'
       ? ScreenCapture.enableAppSwitcherProtectionAsync(1)
-      : ScreenCapture.preventScreenCaptureAsync(),
+      : ScreenCapture.preventScreenCaptureAsync(cryptoServices.generateId()),
   playHaptic: (kind) => void hapticsByKind[kind](),
   shareFile,
   async openUrl(url) {

@@ -20,16 +20,22 @@ import { TabBar } from './tab-bar';
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-/** None of these is a native modal, which would appear above the app lock. */
+/**
+ * None of these is a native modal, which would appear above the app lock. Without an explicit
+ * `card`, a route becomes one when a tapped notification opens it while a sheet is open.
+ */
 const optionsByPresentation: Record<'page' | 'form' | 'sheet', NativeStackNavigationOptions> = {
-  page: {},
-  form: { animation: 'slide_from_bottom', animationDuration: 250 },
+  page: { presentation: 'card' },
+  form: { presentation: 'card', animation: 'slide_from_bottom', animationDuration: 250 },
   sheet: {
     presentation: 'containedTransparentModal',
     animation: 'fade',
     contentStyle: { backgroundColor: 'transparent' },
   },
 };
+
+/** iOS 26 would start its back swipe anywhere on the screen, against drawing, panning and selecting text. */
+const stackOptions: NativeStackNavigationOptions = { headerShown: false, fullScreenGestureEnabled: false };
 
 function Tabs() {
   const { isCoordinator } = useAccount();
@@ -51,7 +57,7 @@ export function RootNavigator() {
   const hasRole = { caseworker: true, coordinator: isCoordinator, manager: isManager };
   const definitions = Object.entries(screenDefinitions) as [keyof Routes, ScreenDefinition<keyof Routes>][];
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={Tabs} />
       {definitions
         .filter(([, definition]) => hasRole[definition.minimumRole ?? 'caseworker'])

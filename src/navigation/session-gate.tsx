@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -26,6 +26,8 @@ export function SessionGate() {
   const { t } = useTranslation();
   const manager = useSessionManager();
   const state = useStore(manager.state);
+  // Android can destroy the activity and keep the process, so a session can be older than this component.
+  const [stateAtMount] = useState(state);
 
   useEffect(() => {
     void manager.restore();
@@ -57,7 +59,9 @@ export function SessionGate() {
         </NavigationRoot>
       );
     case 'signedIn':
-      return <SignedInApp session={state.session} startsLocked={state.isRestored} />;
+      return (
+        <SignedInApp session={state.session} startsLocked={state.isRestored || state === stateAtMount} />
+      );
   }
 }
 

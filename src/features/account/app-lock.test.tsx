@@ -10,6 +10,7 @@ let session: TestSession;
 
 beforeEach(async () => {
   jest.clearAllMocks();
+  AppState.currentState = 'active';
   session = await createTestSession();
   session.device.biometrics.authenticate.mockResolvedValue(false);
 });
@@ -24,6 +25,7 @@ function renderLock(startsLocked: boolean) {
 }
 
 function emitAppState(state: AppStateStatus) {
+  AppState.currentState = state;
   act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)));
 }
 
@@ -51,6 +53,18 @@ it('unlocks with biometrics', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Unlock' }));
 
   expect(await screen.findByText('Client file')).toBeOnTheScreen();
+});
+
+it('prompts only in the foreground after a start in the background', async () => {
+  AppState.currentState = 'background';
+  session.device.biometrics.authenticate.mockImplementation(async () => AppState.currentState === 'active');
+  renderLock(true);
+  await screen.findByText('Fallbuch is locked');
+
+  emitAppState('active');
+
+  expect(await screen.findByText('Client file')).toBeOnTheScreen();
+  expect(session.device.biometrics.authenticate).toHaveBeenCalledTimes(1);
 });
 
 it.each([

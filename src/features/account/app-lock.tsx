@@ -12,6 +12,8 @@ export function AppLock({ startsLocked, children }: { startsLocked: boolean; chi
   return (
     <IsLockedContext value={isLocked}>
       <View
+        // Keeps the native screens under one parent when the lock changes.
+        collapsable={false}
         className="flex-1"
         aria-hidden={isLocked}
         pointerEvents={isLocked ? 'none' : 'auto'}

@@ -1,17 +1,19 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
+import { dismissKeyboard } from '@/components/keyboard';
 import { Logo } from '@/components/logo';
 import { Text } from '@/components/text';
 import { UiProviders } from '@/components/ui-providers';
 import { useAction } from '@/components/use-action';
 import { useDevice } from '@/device/device-context';
+import { useIsInForeground } from '@/device/use-is-in-foreground';
 import { useRunningTimer } from '@/features/time/queries';
 import { useAccount, useSession } from '@/session/session-context';
 
@@ -28,7 +30,7 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }) {
   const hasRunningTimer = !!useRunningTimer().data;
 
   useEffect(() => {
-    Keyboard.dismiss();
+    dismissKeyboard();
     // Android's back button would otherwise act on the screen below the lock.
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       BackHandler.exitApp();
@@ -75,8 +77,16 @@ function UnlockControls({ onUnlock }: { onUnlock(): void }) {
     if (!(await biometrics.isAvailable())) setUsesPassword(true);
     else if (await biometrics.authenticate(t('account.unlock'))) onUnlock();
   });
+  // iOS also starts the app for a background sync, where no prompt can appear. Android's passcode
+  // screen sends the app to the background, so a prompt on each return could not be cancelled.
+  const isInForeground = useIsInForeground();
+  const hasPrompted = useRef(false);
   const promptOnLock = useEffectEvent(() => unlockWithDevice.run());
-  useEffect(() => promptOnLock(), []);
+  useEffect(() => {
+    if (!isInForeground || hasPrompted.current) return;
+    hasPrompted.current = true;
+    promptOnLock();
+  }, [isInForeground]);
 
   if (usesPassword) return <PasswordUnlockForm onUnlock={onUnlock} onBack={() => setUsesPassword(false)} />;
   return (
