@@ -10,17 +10,25 @@ const OverlayContext = createContext<OverlayStore | null>(null);
 /**
  * Draws sheets and dialogs above its children. They are views rather than native modals, so the
  * app lock covers them and one can open while another closes.
+ *
+ * Without `collapsable={false}`, each change of `aria-hidden` would move the native children to
+ * another parent, which rebuilds the screens on Android.
  */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const [store] = useState<OverlayStore>(() => createStore(() => ({ contentById: {} })));
   const overlays = Object.entries(useStore(store).contentById);
   return (
     <OverlayContext value={store}>
-      <View className="flex-1" aria-hidden={overlays.length > 0}>
+      <View collapsable={false} className="flex-1" aria-hidden={overlays.length > 0}>
         {children}
       </View>
       {overlays.map(([id, content], index) => (
-        <View key={id} style={StyleSheet.absoluteFill} aria-hidden={index < overlays.length - 1}>
+        <View
+          key={id}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+          aria-hidden={index < overlays.length - 1}
+        >
           {content}
         </View>
       ))}

@@ -66,6 +66,8 @@ export function Screen({
         <KeyboardAwareScrollView
           bottomOffset={(footer ? footerHeight : 0) + PAGE_MARGIN}
           keyboardShouldPersistTaps="handled"
+          // On iOS, nothing else closes the keyboard of the rich-text editor.
+          keyboardDismissMode="interactive"
           refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined}
           style={{ flex: 1 }}
           contentContainerStyle={{ flexGrow: 1 }}

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, ScrollView, View } from 'react-native';
+import { BackHandler, Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -8,7 +8,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { IconButton } from './button';
+import { dismissKeyboard } from './keyboard';
 import { Overlay } from './overlay';
+import { SheetScrollView } from './sheet-scroll-view';
 import { Text } from './text';
 
 const DISMISS_DISTANCE = 90;
@@ -43,7 +45,7 @@ export function SheetFrame({ title, onClose, footer, layout = 'scroll', children
   const handleBack = useEffectEvent(onClose);
 
   useEffect(() => {
-    Keyboard.dismiss();
+    dismissKeyboard();
     offset.set(withTiming(0, TRANSITION));
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();
@@ -68,7 +70,11 @@ export function SheetFrame({ title, onClose, footer, layout = 'scroll', children
         onPress={() => onClose()}
         className="absolute inset-0 bg-scrim/55"
       />
-      <View pointerEvents="box-none" className="flex-1 justify-end" style={{ paddingTop: insets.top + 24 }}>
+      <View
+        pointerEvents="box-none"
+        className="flex-1 justify-end"
+        style={{ paddingTop: insets.top + 24, paddingLeft: insets.left, paddingRight: insets.right }}
+      >
         <Animated.View style={[{ flexShrink: 1, flexGrow: layout === 'fill' ? 1 : 0 }, offsetStyle]}>
           <View
             role="dialog"
@@ -97,9 +103,7 @@ export function SheetFrame({ title, onClose, footer, layout = 'scroll', children
             {layout === 'fill' ? (
               <View className="flex-1">{children}</View>
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-1">
-                {children}
-              </ScrollView>
+              <SheetScrollView>{children}</SheetScrollView>
             )}
             {footer && <View className="flex-row gap-2.5 px-4 pt-3">{footer}</View>}
           </View>

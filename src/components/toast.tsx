@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LinkButton } from './button';
@@ -48,18 +49,21 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <View
-          role="status"
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
           pointerEvents={toast.action ? 'auto' : 'none'}
-          className="absolute inset-x-4 flex-row items-center gap-2.5 rounded-2xl bg-foreground px-4 py-3"
-          style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
+          style={{ position: 'absolute', left: 16, right: 16, bottom: insets.bottom + BOTTOM_OFFSET }}
         >
-          <Icon name={toast.isError ? 'alert-circle' : 'checkmark-circle'} color="background" />
-          <Text color="background" className="flex-1">
-            {toast.message}
-          </Text>
-          {toast.action && <LinkButton label={toast.action.label} color="primary-soft" onPress={runAction} />}
-        </View>
+          <View role="status" className="flex-row items-center gap-2.5 rounded-2xl bg-foreground px-4 py-3">
+            <Icon name={toast.isError ? 'alert-circle' : 'checkmark-circle'} color="background" />
+            <Text color="background" className="flex-1">
+              {toast.message}
+            </Text>
+            {toast.action && (
+              <LinkButton label={toast.action.label} color="primary-soft" onPress={runAction} />
+            )}
+          </View>
+        </KeyboardStickyView>
       )}
     </ToastContext>
   );

@@ -2,10 +2,11 @@ import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, IconButton } from '@/components/button';
+import { dismissKeyboard } from '@/components/keyboard';
 import { Overlay } from '@/components/overlay';
 import { Text } from '@/components/text';
 import { useAction } from '@/components/use-action';
@@ -52,7 +53,7 @@ function Viewfinder({ onPhoto, onClose }: CameraOverlayProps) {
 
   const handleBack = useEffectEvent(close);
   useEffect(() => {
-    Keyboard.dismiss();
+    dismissKeyboard();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();
       return true;

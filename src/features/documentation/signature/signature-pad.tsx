@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Signature, SignatureScope } from '@/api/schema';
@@ -20,7 +20,7 @@ import { useSigningPlan, type SigningPlan } from './signing-plan';
 
 export function SignaturePad({ editor, onClose }: { editor: DraftEditor; onClose(): void }) {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const session = useSession();
   const { timeZone } = useAccount();
   const { draft } = editor;
@@ -30,8 +30,13 @@ export function SignaturePad({ editor, onClose }: { editor: DraftEditor; onClose
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const [isNameChecked, setIsNameChecked] = useState(false);
   const signerName = signer.name.trim();
-  // Close, Android's back button and the swipe return to the editor instead of leaving it.
+  // Close and Android's back button return to the editor instead of leaving it.
   usePreventRemove(true, onClose);
+  // On iOS, a stroke from the left edge would count as a back swipe and discard the signature.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
 
   const signing = useAction(async ({ times, timer }: SigningPlan) => {
     setIsNameChecked(true);
@@ -88,7 +93,7 @@ export function SignaturePad({ editor, onClose }: { editor: DraftEditor; onClose
           title={t('documentation.signature.checkTimer')}
           action={{
             label: t('documentation.signature.stopTimer'),
-            onPress: () => navigate('TimeEntryEditor', { id: plan.timer?.id }),
+            onPress: () => navigation.navigate('TimeEntryEditor', { id: plan.timer?.id }),
           }}
         />
       )}
