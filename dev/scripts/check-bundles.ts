@@ -32,7 +32,10 @@ function checkBundle(platform: 'ios' | 'android'): void {
 
 function checkNativeProjects(): void {
   const readProjectFile = (name: string) => readFileSync(path.join(rootDirectory, name), 'utf8');
-  assert.match(readProjectFile('android/app/src/main/AndroidManifest.xml'), /allowBackup="false"/);
+  const manifest = readProjectFile('android/app/src/main/AndroidManifest.xml');
+  assert.match(manifest, /allowBackup="false"/);
+  // Android 12 ignores allowBackup in a transfer to a new phone. These rules leave out all files and the keys.
+  assert.match(manifest, /dataExtractionRules="@xml\/secure_store_data_extraction_rules"/);
   assert.match(readProjectFile('android/gradle.properties'), /expo\.sqlite\.useSQLCipher=true/);
   assert.match(readProjectFile('ios/Podfile.properties.json'), /"expo\.sqlite\.useSQLCipher": "true"/);
   assert.match(readProjectFile('ios/Fallbuch/AppDelegate.swift'), /isExcludedFromBackup = true/);
