@@ -18,6 +18,7 @@ const migrations = [
   CREATE INDEX records_by_status ON server_records (entity, status, start_at) WHERE status IS NOT NULL;
   CREATE INDEX messages_by_sequence ON server_records (thread_id, json_extract(data, '$.sequence'), user_id)
     WHERE entity = 'message';
+  CREATE INDEX bookings_by_end ON server_records (entity, status, end_at) WHERE entity = 'vehicle_booking';
 
   -- data and the indexed columns hold the record as it will be after the request. NULL data is a deletion.
   CREATE TABLE outbox (

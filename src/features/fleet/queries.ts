@@ -1,7 +1,14 @@
 import type { Vehicle } from '@/api/schema';
 import type { Database } from '@/database/database';
-import { listRecords, type Cached, type RecordFilter } from '@/database/read-records';
-import type { Instant } from '@/lib/dates';
+import {
+  listRecords,
+  parseRecordRow,
+  type Cached,
+  type RecordFilter,
+  type RecordRow,
+} from '@/database/read-records';
+import { normaliseTime } from '@/database/record-columns';
+import { getEpochMs, type Instant } from '@/lib/dates';
 import { useCacheQuery } from '@/session/queries';
 import { useAccount } from '@/session/session-context';
 
@@ -22,6 +29,16 @@ export function useVehicles() {
   return useCacheQuery({ key: ['vehicles'], topics: ['vehicle'], read: listVehicles });
 }
 
+/** Reads by end, because a maintenance block can have started at any earlier time. */
+async function listBookingsEndingAfter(database: Database, from: Instant) {
+  const rows = await database.query<RecordRow>(
+    "SELECT data, is_pending FROM records WHERE entity = 'vehicle_booking' AND status = 'booked' AND end_at > ?",
+    [normaliseTime(from)],
+  );
+  const bookings = rows.map((row) => parseRecordRow<'vehicle_booking'>(row));
+  return bookings.sort((a, b) => getEpochMs(a.start) - getEpochMs(b.start));
+}
+
 /** The vehicles in service, each with its bookings and blocks that end after `from`, by start. */
 export function useVehicleSchedules(from: Instant) {
   return useCacheQuery({
@@ -30,7 +47,7 @@ export function useVehicleSchedules(from: Instant) {
     keepsPreviousData: true,
     async read(database) {
       const vehicles = await listVehicles(database, { status: 'active' });
-      const bookings = await listRecords(database, 'vehicle_booking', { status: 'booked', endsAfter: from });
+      const bookings = await listBookingsEndingAfter(database, from);
       return vehicles.map((vehicle) => ({
         vehicle,
         bookings: bookings.filter((booking) => booking.vehicleId === vehicle.id),
