@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { IconTile } from '@/components/icon';
 import { ListItem } from '@/components/list-item';
@@ -19,7 +20,7 @@ export function BookingRow({ booking, title }: { booking: Cached<'vehicle_bookin
   const state = getBookingState(booking, now);
   const isMaintenance = booking.kind === 'maintenance';
   const iconTone = isMaintenance ? 'warning' : 'violet';
-  // These states are plain from the row's section or title, and a pill would crowd the time.
+  // These states are plain from the row's section or title.
   const isSelfEvident = state === 'upcoming' || state === 'returned' || state === 'maintenance';
   return (
     <ListItem
@@ -31,10 +32,13 @@ export function BookingRow({ booking, title }: { booking: Cached<'vehicle_bookin
       }
       title={title}
       subtitle={format.formatDateTimeRange(booking.start, booking.end)}
-      trailing={
-        isSelfEvident ? undefined : <Pill tone={tonesByState[state]} label={t(`fleet.state.${state}`)} />
-      }
       onPress={() => navigate('VehicleBooking', { id: booking.id })}
-    />
+    >
+      {!isSelfEvident && (
+        <View className="mt-1.5 items-start">
+          <Pill tone={tonesByState[state]} label={t(`fleet.state.${state}`)} />
+        </View>
+      )}
+    </ListItem>
   );
 }
