@@ -31,7 +31,8 @@ CREATE TABLE feed_entries (
     ends_at         timestamptz,
     PRIMARY KEY (record_id, entity, org_id, channel)
 );
-CREATE INDEX feed_entries_by_channel ON feed_entries (org_id, channel, sync_version);
+CREATE INDEX feed_entries_by_channel ON feed_entries (org_id, channel, sync_version, record_id, entity)
+    INCLUDE (removed, ends_at);
 CREATE INDEX feed_entries_by_version ON feed_entries (org_id, sync_version);
 
 CREATE FUNCTION get_sync_version(target_org_id uuid) RETURNS bigint

@@ -82,7 +82,7 @@ describe('pullChanges', () => {
     session.device.network.respond('GET /sync', ({ path }) =>
       path.includes('page-2')
         ? createProblemResponse(503, 'unavailable')
-        : createJsonResponse(buildSyncPage({ cursor: 'page-2', hasMore: true, remainingCount: 1 })),
+        : createJsonResponse(buildSyncPage({ cursor: 'page-2', hasMore: true, remainingChannelCount: 1 })),
     );
     await expect(pullChanges(session)).rejects.toThrow();
 

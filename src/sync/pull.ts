@@ -24,7 +24,7 @@ export interface PullState {
 
 /** Fetches and stores pages until the cache is current. */
 export async function pullChanges(context: SyncContext): Promise<void> {
-  let receivedCount = 0;
+  let channelCount = 1;
   for (let hasMore = true; hasMore;) {
     const previous = await getLocalValue<PullState>(context.database, PULL_STATE_KEY);
     const page = await fetchPage(context, previous?.cursor);
@@ -40,11 +40,11 @@ export async function pullChanges(context: SyncContext): Promise<void> {
       continue;
     }
     hasMore = page.hasMore;
-    receivedCount += page.changes.length;
+    channelCount = Math.max(channelCount, page.remainingChannelCount + 1);
     context.status.setState({
       lastSyncedAt: state.lastSyncedAt,
       clockOffsetMs: state.clockOffsetMs,
-      firstSyncProgress: state.lastSyncedAt ? null : receivedCount / (receivedCount + page.remainingCount),
+      firstSyncProgress: state.lastSyncedAt ? null : 1 - page.remainingChannelCount / channelCount,
     });
   }
 }

@@ -61,7 +61,7 @@ export function buildSyncPage(overrides: Partial<SyncPage> = {}): SyncPage {
     threadIds: [],
     cursor: 'cursor',
     hasMore: false,
-    remainingCount: 0,
+    remainingChannelCount: 0,
     serverTime: TEST_NOW,
     ...overrides,
   };

@@ -43,16 +43,15 @@ components:
         id: { $ref: '#/components/schemas/Id' }
     ChangePage:
       type: object
-      required: [changes, removals, cursor, hasMore, remainingCount]
+      required: [changes, removals, cursor, hasMore]
       properties:
         changes: { type: array, items: { $ref: '#/components/schemas/Change' } }
         removals: { type: array, items: { $ref: '#/components/schemas/Removal' } }
         cursor: { type: string }
         hasMore: { type: boolean }
-        remainingCount: { type: integer }
     SyncPage:
       type: object
-      required: [changes, removals, clientIds, threadIds, cursor, hasMore, remainingCount, serverTime]
+      required: [changes, removals, clientIds, threadIds, cursor, hasMore, remainingChannelCount, serverTime]
       properties:
         changes: { type: array, items: { $ref: '#/components/schemas/Change' } }
         removals: { type: array, items: { $ref: '#/components/schemas/Removal' } }
@@ -60,7 +59,9 @@ components:
         threadIds: { type: array, items: { $ref: '#/components/schemas/Id' } }
         cursor: { type: string }
         hasMore: { type: boolean }
-        remainingCount: { type: integer }
+        remainingChannelCount:
+          type: integer
+          description: The clients, threads and groups of records that still have changes. It serves to show progress.
         serverTime: { $ref: '#/components/schemas/Timestamp' }
     SocketEvent:
       type: object

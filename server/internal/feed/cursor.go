@@ -17,11 +17,18 @@ import (
 // teamHistory is how far before its first pull a phone caches the team's planning and bookings.
 const teamHistory = 35 * 24 * time.Hour
 
+// cursor is a position in a pass. A pass sends the versions from SinceVersion to UntilVersion,
+// channel by channel, so that each page is a few index range scans however long the feed is.
 type cursor struct {
-	// The last entry that was sent.
-	AfterVersion int64     `json:"v"`
-	AfterID      uuid.UUID `json:"i"`
-	AfterEntity  string    `json:"e"`
+	SinceVersion int64 `json:"s"`
+	// UntilVersion is 0 between passes.
+	UntilVersion int64 `json:"u,omitzero"`
+
+	// The last entry that the pass has sent.
+	Channel      string    `json:"l,omitzero"`
+	AfterVersion int64     `json:"v,omitzero"`
+	AfterID      uuid.UUID `json:"i,omitzero"`
+	AfterEntity  string    `json:"e,omitzero"`
 
 	// Fixed by the first pull.
 	Role         api.Role `json:"r"`
@@ -68,5 +75,14 @@ func openCursor(ctx context.Context, q *queries.Queries, actor access.Actor, enc
 		}
 	}
 	position.CommitVersion, position.CommitNonce = latest.SyncVersion, latest.Nonce
+	if position.UntilVersion == 0 {
+		position.UntilVersion = latest.SyncVersion
+	}
 	return position, nil
+}
+
+func (c cursor) finishPass() cursor {
+	c.SinceVersion, c.UntilVersion = c.UntilVersion+1, 0
+	c.Channel, c.AfterVersion, c.AfterID, c.AfterEntity = "", 0, uuid.Nil, ""
+	return c
 }

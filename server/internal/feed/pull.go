@@ -26,44 +26,73 @@ func Pull(ctx context.Context, store *database.Store, entities Entities, actor a
 		if err != nil {
 			return page, err
 		}
-		entries, err := q.ListFeedEntries(ctx, queries.ListFeedEntriesParams{
-			ReaderID:     actor.ID,
-			AfterVersion: position.AfterVersion,
-			AfterID:      position.AfterID,
-			AfterEntity:  position.AfterEntity,
-			FirstVersion: position.FirstVersion,
-			TeamHorizon:  position.getTeamHorizon(),
-			PageSize:     PageSize,
-		})
+		batch, err := readEntries(ctx, q, actor, position)
 		if err != nil {
-			return page, fmt.Errorf("list feed entries for reader %s: %w", actor.ID, err)
+			return page, fmt.Errorf("read feed entries for reader %s: %w", actor.ID, err)
 		}
-		if page.Changes, page.Removals, err = loadEntries(ctx, q, entities, actor, entries); err != nil {
+		if page.Changes, page.Removals, err = loadEntries(ctx, q, entities, actor, batch.entries); err != nil {
 			return page, err
 		}
-		if page.ClientIds, err = q.ListReadableClientIDs(ctx, actor.OrgID, actor.IsCoordinator(), actor.ID); err != nil {
+		if page.ClientIds, err = listReadableClientIDs(ctx, q, actor); err != nil {
 			return page, fmt.Errorf("list client ids for reader %s: %w", actor.ID, err)
 		}
 		if page.ThreadIds, err = q.ListReadableThreadIDs(ctx, actor.ID); err != nil {
 			return page, fmt.Errorf("list thread ids for reader %s: %w", actor.ID, err)
 		}
-		if len(entries) > 0 {
-			page.RemainingCount = int(entries[0].PendingCount) - len(entries)
-		}
-		page.HasMore = page.RemainingCount > 0
-		page.Cursor, err = paging.EncodeCursor(advanceCursor(position, entries, page.HasMore))
+		page.RemainingChannelCount = batch.remainingChannelCount
+		// What was written during a pass of several pages belongs to the next pass.
+		page.HasMore = batch.next.SinceVersion <= position.CommitVersion
+		page.Cursor, err = paging.EncodeCursor(batch.next)
 		return page, err
 	})
 }
 
-func advanceCursor(position cursor, entries []queries.ListFeedEntriesRow, hasMore bool) cursor {
-	if hasMore {
-		last := entries[len(entries)-1]
-		position.AfterVersion, position.AfterID, position.AfterEntity = last.Version, last.RecordID, last.Entity
-	} else {
-		position.AfterVersion, position.AfterID, position.AfterEntity = position.CommitVersion+1, uuid.Nil, ""
+func listReadableClientIDs(ctx context.Context, q *queries.Queries, actor access.Actor) ([]uuid.UUID, error) {
+	if actor.IsCoordinator() {
+		return q.ListOrganisationClientIDs(ctx, actor.OrgID)
 	}
-	return position
+	return q.ListAssignedClientIDs(ctx, actor.ID)
+}
+
+type entryBatch struct {
+	entries               []queries.ListFeedEntriesRow
+	next                  cursor
+	remainingChannelCount int
+}
+
+// readEntries continues the pass at position, for up to PageSize entries.
+func readEntries(ctx context.Context, q *queries.Queries, actor access.Actor, position cursor) (entryBatch, error) {
+	channels, err := q.ListChangedChannels(ctx, position.SinceVersion, actor.ID, position.Channel)
+	if err != nil {
+		return entryBatch{}, err
+	}
+	var entries []queries.ListFeedEntriesRow
+	for index, channel := range channels {
+		if channel.Channel != position.Channel {
+			position.Channel, position.AfterVersion = channel.Channel, channel.FirstVersion
+			position.AfterID, position.AfterEntity = uuid.Nil, ""
+		}
+		rows, err := q.ListFeedEntries(ctx, queries.ListFeedEntriesParams{
+			OrgID:        actor.OrgID,
+			Channel:      position.Channel,
+			UntilVersion: position.UntilVersion,
+			AfterVersion: position.AfterVersion,
+			AfterID:      position.AfterID,
+			AfterEntity:  position.AfterEntity,
+			FirstVersion: position.FirstVersion,
+			TeamHorizon:  position.getTeamHorizon(),
+			RowLimit:     PageSize - len(entries),
+		})
+		if err != nil {
+			return entryBatch{}, err
+		}
+		if entries = append(entries, rows...); len(entries) == PageSize {
+			last := entries[PageSize-1]
+			position.AfterVersion, position.AfterID, position.AfterEntity = last.SyncVersion, last.RecordID, last.Entity
+			return entryBatch{entries: entries, next: position, remainingChannelCount: len(channels) - index}, nil
+		}
+	}
+	return entryBatch{entries: entries, next: position.finishPass()}, nil
 }
 
 func loadEntries(

@@ -53,14 +53,18 @@ func TestPull_RemovesUnassignedClient(t *testing.T) {
 	assert.Equal(t, []api.Removal{{Entity: api.EntityClient, ID: client.ID}}, page.Removals)
 }
 
+func insertClients(org apitest.Organisation, clientCount int) {
+	org.Exec(`INSERT INTO clients (id, org_id, file_number, first_name, last_name, birth_date, status)
+		SELECT gen_random_uuid(), $1, n::text, 'Mia', 'Özdemir', '2019-05-04', 'active' FROM generate_series(1, $2) n`,
+		org.ID, clientCount)
+}
+
 func TestPull_PagesThroughOneLargeTransaction(t *testing.T) {
 	t.Parallel()
 	org := apitest.NewOrganisation(t)
 	coordinator := org.CreateUser(api.RoleCoordinator)
 	const clientCount = 2*feed.PageSize + 1
-	org.Exec(`INSERT INTO clients (id, org_id, file_number, first_name, last_name, birth_date, status)
-		SELECT gen_random_uuid(), $1, n::text, 'Mia', 'Özdemir', '2019-05-04', 'active' FROM generate_series(1, $2) n`,
-		org.ID, clientCount)
+	insertClients(org, clientCount)
 
 	clients := apitest.ListSynced[api.Client](coordinator.Pull(""), api.EntityClient)
 
@@ -69,6 +73,20 @@ func TestPull_PagesThroughOneLargeTransaction(t *testing.T) {
 		distinctIDs[client.ID] = true
 	}
 	assert.Len(t, distinctIDs, clientCount)
+}
+
+func TestPull_SendsChangeMadeBetweenPages(t *testing.T) {
+	t.Parallel()
+	org := apitest.NewOrganisation(t)
+	coordinator := org.CreateUser(api.RoleCoordinator)
+	insertClients(org, 2*feed.PageSize)
+	firstPage := apitest.Decode[api.SyncPage](coordinator.Get("/sync"))
+	renamed := apitest.ListSynced[api.Client](firstPage, api.EntityClient)[0]
+
+	renamed.FirstName = "Emilia"
+	renamed = org.UpdateClient(renamed)
+
+	assert.Contains(t, apitest.ListSynced[api.Client](coordinator.Pull(firstPage.Cursor), api.EntityClient), renamed)
 }
 
 func TestPull_HidesEmploymentFromColleagues(t *testing.T) {

@@ -16,6 +16,6 @@ func (s *Server) PullPlatformChanges(ctx context.Context, request api.PullPlatfo
 	page, err := feed.Pull(ctx, s.Store, s.Entities, getActor(ctx), request.Params.Cursor)
 	return api.PullPlatformChanges200JSONResponse{
 		Changes: page.Changes, Removals: page.Removals,
-		Cursor: page.Cursor, HasMore: page.HasMore, RemainingCount: page.RemainingCount,
+		Cursor: page.Cursor, HasMore: page.HasMore,
 	}, err
 }
