@@ -1,7 +1,8 @@
 import { useState, type Dispatch, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Svg, { Path } from 'react-native-svg';
 
 import { Text } from '@/components/text';
@@ -33,6 +34,8 @@ export function SignatureCanvas({ strokes, onChange, statement }: SignatureCanva
   const { t } = useTranslation();
   const colors = useColors();
   const [size, setSize] = useState(VIEW_BOX);
+  // A closing keyboard moves the canvas and would distort a stroke, so the first tap only closes it.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const scale = getCanvasScale(size, strokes);
 
   function addPoint(add: typeof startStroke, position: Point) {
@@ -42,14 +45,12 @@ export function SignatureCanvas({ strokes, onChange, statement }: SignatureCanva
 
   // Activating without any distance keeps the page from scrolling under the finger.
   const drawGesture = Gesture.Pan()
+    .enabled(!isKeyboardVisible)
     .minDistance(0)
     .maxPointers(1)
     .runOnJS(true)
     .withTestId('signature-gesture')
-    .onBegin((event) => {
-      Keyboard.dismiss();
-      addPoint(startStroke, event);
-    })
+    .onBegin((event) => addPoint(startStroke, event))
     .onUpdate((event) => addPoint(extendStroke, event));
 
   return (
