@@ -35,9 +35,12 @@ CREATE INDEX feed_entries_by_channel ON feed_entries (org_id, channel, sync_vers
     INCLUDE (removed, ends_at);
 CREATE INDEX feed_entries_by_version ON feed_entries (org_id, sync_version);
 
+-- The functions in this file use PL/pgSQL because it keeps its query plans between calls.
 CREATE FUNCTION get_sync_version(target_org_id uuid) RETURNS bigint
-LANGUAGE sql STABLE AS $$
-    SELECT sync_version FROM sync_versions WHERE org_id = target_org_id
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+    RETURN (SELECT sync_version FROM sync_versions WHERE org_id = target_org_id);
+END
 $$;
 
 CREATE FUNCTION publish_record(
@@ -77,9 +80,13 @@ $$;
 
 -- Sends records again whose representation or readers changed although their own rows did not.
 CREATE FUNCTION republish_records(target_org_id uuid, target_entity text, target_ids uuid[]) RETURNS void
-LANGUAGE sql AS $$
-    UPDATE feed_entries SET sync_version = get_sync_version(target_org_id)
-    WHERE record_id = ANY (target_ids) AND entity = target_entity AND org_id = target_org_id AND NOT removed
+LANGUAGE plpgsql AS $$
+DECLARE
+    current_version bigint := get_sync_version(target_org_id);
+BEGIN
+    UPDATE feed_entries SET sync_version = current_version
+    WHERE record_id = ANY (target_ids) AND entity = target_entity AND org_id = target_org_id AND NOT removed;
+END
 $$;
 
 CREATE FUNCTION set_granted_version() RETURNS trigger LANGUAGE plpgsql AS $$

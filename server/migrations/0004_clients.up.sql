@@ -45,7 +45,8 @@ CREATE VIEW client_readers AS
 SELECT reader.id AS reader_id, reader.role, reader.is_coordinator, clients.id AS client_id
 FROM clients JOIN readers reader ON reader.org_id = clients.org_id
 WHERE reader.is_coordinator
-   OR EXISTS (SELECT FROM client_access WHERE client_id = clients.id AND user_id = reader.id);
+   -- OFFSET 0 keeps this an index lookup. The planner would otherwise hash every organisation's rows.
+   OR EXISTS (SELECT FROM client_access WHERE client_id = clients.id AND user_id = reader.id OFFSET 0);
 
 CREATE VIEW readable_clients AS
 SELECT reader.reader_id, reader.is_coordinator AS reader_is_coordinator, clients.*,

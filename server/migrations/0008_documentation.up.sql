@@ -36,6 +36,8 @@ CREATE TABLE documentation (
 );
 CREATE INDEX documentation_by_original ON documentation (original_id) WHERE original_id IS NOT NULL;
 CREATE INDEX documentation_by_client ON documentation (client_id, occurred_at, id);
+CREATE INDEX documentation_by_visit ON documentation (client_id, author_id) INCLUDE (id, occurred_at, ended_at)
+    WHERE supersedes_id IS NULL;
 CREATE INDEX documentation_by_author ON documentation (author_id, occurred_at);
 CREATE TRIGGER publish AFTER INSERT OR UPDATE OR DELETE ON documentation
     FOR EACH ROW EXECUTE FUNCTION publish_row('documentation');

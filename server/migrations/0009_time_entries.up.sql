@@ -33,7 +33,7 @@ CREATE TABLE time_entries (
         EXCLUDE USING gist (user_id WITH =, tstzrange(start_at, end_at) WITH &&) WHERE (end_at IS NOT NULL)
 );
 CREATE UNIQUE INDEX time_entries_one_running_timer ON time_entries (user_id) WHERE end_at IS NULL;
-CREATE INDEX time_entries_by_user ON time_entries (user_id, month, start_at);
+CREATE INDEX time_entries_by_user ON time_entries (user_id, month, start_at) INCLUDE (worked_minutes);
 CREATE INDEX time_entries_by_client ON time_entries (client_id, start_at, id);
 CREATE INDEX time_entries_by_documentation ON time_entries (doc_id) WHERE doc_id IS NOT NULL;
 CREATE TRIGGER publish AFTER INSERT OR UPDATE OR DELETE ON time_entries

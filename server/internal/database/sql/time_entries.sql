@@ -60,6 +60,10 @@ UPDATE time_entries entry SET doc_id = documentation.id
 FROM documentation
 WHERE documentation.id = @doc_id::uuid AND documentation.supersedes_id IS NULL AND entry.doc_id IS NULL
   AND entry.user_id = documentation.author_id AND entry.client_id = documentation.client_id
+  -- Bounds the index scan. Only a running timer is longer than a day.
+  AND entry.start_at >= least(documentation.occurred_at - interval '25 hours',
+      (SELECT timer.start_at FROM time_entries timer WHERE timer.user_id = documentation.author_id AND timer.end_at IS NULL))
+  AND entry.start_at < upper(get_visit_range(documentation.occurred_at, documentation.ended_at))
   AND get_visit_range(entry.start_at, coalesce(entry.end_at, @now::timestamptz))
       && get_visit_range(documentation.occurred_at, documentation.ended_at);
 
