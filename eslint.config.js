@@ -25,7 +25,19 @@ function forbidImports(directories, forbiddenLayers) {
 }
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'test-results', 'screenshots', 'server', '.dev', '**/.expo', 'android', 'ios', 'src/api/schema.d.ts'] },
+  {
+    ignores: [
+      'dist',
+      'test-results',
+      'screenshots',
+      'server',
+      '.dev',
+      '**/.expo',
+      'android',
+      'ios',
+      'src/api/schema.d.ts',
+    ],
+  },
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],

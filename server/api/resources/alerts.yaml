@@ -10,7 +10,23 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
 components:
   schemas:
-    AlertKind: { type: string, enum: [absence_decided, absence_requested, assignment_assigned, booking_cancelled, concern_raised, cover_requested, pool_starting_soon, statement_due, statement_reopened, task_assigned] }
+    AlertKind:
+      {
+        type: string,
+        enum:
+          [
+            absence_decided,
+            absence_requested,
+            assignment_assigned,
+            booking_cancelled,
+            concern_raised,
+            cover_requested,
+            pool_starting_soon,
+            statement_due,
+            statement_reopened,
+            task_assigned,
+          ],
+      }
     Alert:
       type: object
       required: [id, userId, kind, entity, recordId, createdAt]

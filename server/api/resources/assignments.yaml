@@ -83,9 +83,23 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
 components:
   parameters:
-    PlanningFrom: { name: from, in: query, required: true, schema: { $ref: '#/components/schemas/Timestamp' } }
-    PlanningUntil: { name: until, in: query, required: true, description: Exclusive., schema: { $ref: '#/components/schemas/Timestamp' } }
-    PlanningUserId: { name: userId, in: query, description: Limits the list to one user's calendar., schema: { $ref: '#/components/schemas/Id' } }
+    PlanningFrom:
+      { name: from, in: query, required: true, schema: { $ref: '#/components/schemas/Timestamp' } }
+    PlanningUntil:
+      {
+        name: until,
+        in: query,
+        required: true,
+        description: Exclusive.,
+        schema: { $ref: '#/components/schemas/Timestamp' },
+      }
+    PlanningUserId:
+      {
+        name: userId,
+        in: query,
+        description: Limits the list to one user's calendar.,
+        schema: { $ref: '#/components/schemas/Id' },
+      }
   schemas:
     AssignmentStatus: { type: string, enum: [scheduled, pooled, done, cancelled] }
     PoolCause: { type: string, enum: [released, absence, access_ended, planned] }

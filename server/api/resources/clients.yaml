@@ -51,7 +51,8 @@ components:
     Client:
       type: object
       description: '`assignedUserIds` is `permanentUserIds` plus the users who cover. `accessExpiresAt` is set when the caller reads the client only through a cover.'
-      required: [id, orgId, fileNumber, firstName, lastName, birthDate, assignedUserIds, permanentUserIds, status]
+      required:
+        [id, orgId, fileNumber, firstName, lastName, birthDate, assignedUserIds, permanentUserIds, status]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         orgId: { $ref: '#/components/schemas/Id' }

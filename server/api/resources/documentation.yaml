@@ -146,7 +146,21 @@ components:
         `signatureIds` lists the entry's valid signatures in the order in which `contentHash` takes them.
         `inheritedSignatureIds` lists the attendance signatures of earlier versions that count for a correction.
         `originalId` is the id of version 1, and is omitted on version 1.
-      required: [id, clientId, authorId, type, occurredAt, status, signatureIds, inheritedSignatureIds, version, confidential, childProtectionConcern, revision]
+      required:
+        [
+          id,
+          clientId,
+          authorId,
+          type,
+          occurredAt,
+          status,
+          signatureIds,
+          inheritedSignatureIds,
+          version,
+          confidential,
+          childProtectionConcern,
+          revision,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         clientId: { $ref: '#/components/schemas/Id' }
@@ -196,7 +210,8 @@ components:
       type: string
       maxLength: 200000
       description: The server keeps `p br b strong i em u h2 h3 ul ol li` and removes every other tag and all attributes.
-    AttachmentIds: { type: array, maxItems: 50, uniqueItems: true, items: { $ref: '#/components/schemas/Id' } }
+    AttachmentIds:
+      { type: array, maxItems: 50, uniqueItems: true, items: { $ref: '#/components/schemas/Id' } }
     DocumentationInput:
       type: object
       additionalProperties: false

@@ -147,7 +147,13 @@ components:
         seats: { type: integer, minimum: 1, maximum: 99 }
         active: { type: boolean }
         location: { $ref: '#/components/schemas/Text' }
-        equipment: { type: array, maxItems: 3, uniqueItems: true, items: { $ref: '#/components/schemas/VehicleEquipment' } }
+        equipment:
+          {
+            type: array,
+            maxItems: 3,
+            uniqueItems: true,
+            items: { $ref: '#/components/schemas/VehicleEquipment' },
+          }
         nextInspectionOn: { $ref: '#/components/schemas/Date' }
         initialOdometerKm: { $ref: '#/components/schemas/OdometerKm' }
         revision: { $ref: '#/components/schemas/Revision' }

@@ -108,8 +108,21 @@ paths:
 components:
   schemas:
     ThreadKind: { type: string, enum: [direct, group] }
-    MessageSequence: { type: integer, minimum: 0, maximum: 2000000000, description: A message's position in its thread. The first is 1. }
-    ThreadMemberIds: { type: array, minItems: 1, maxItems: 500, uniqueItems: true, items: { $ref: '#/components/schemas/Id' } }
+    MessageSequence:
+      {
+        type: integer,
+        minimum: 0,
+        maximum: 2000000000,
+        description: A message's position in its thread. The first is 1.,
+      }
+    ThreadMemberIds:
+      {
+        type: array,
+        minItems: 1,
+        maxItems: 500,
+        uniqueItems: true,
+        items: { $ref: '#/components/schemas/Id' },
+      }
     ReadPosition:
       type: object
       description: The member has read the messages after `joinedSequence`, up to and including `readSequence`.

@@ -123,7 +123,7 @@ components:
     CandidateAvailability: { type: string, enum: [free, busy, absent] }
     Candidate:
       type: object
-      description: '`plannedMinutes` sums the user''s assignments in the ISO week of this one.'
+      description: "`plannedMinutes` sums the user's assignments in the ISO week of this one."
       required: [userId, displayName, availability, knowsClient, plannedMinutes]
       properties:
         userId: { $ref: '#/components/schemas/Id' }

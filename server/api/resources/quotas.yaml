@@ -36,7 +36,22 @@ components:
     QuotaPeriod: { type: string, enum: [week, month, total] }
     ServiceQuota:
       type: object
-      required: [id, clientId, payerName, payerReference, legalBasis, validFrom, validUntil, quotaMinutes, quotaPeriod, billableActivities, roundingMinutes, usedMinutesByMonth, usedMinutesByWeek]
+      required:
+        [
+          id,
+          clientId,
+          payerName,
+          payerReference,
+          legalBasis,
+          validFrom,
+          validUntil,
+          quotaMinutes,
+          quotaPeriod,
+          billableActivities,
+          roundingMinutes,
+          usedMinutesByMonth,
+          usedMinutesByWeek,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         clientId: { $ref: '#/components/schemas/Id' }
@@ -60,7 +75,8 @@ components:
     ServiceQuotaInput:
       type: object
       additionalProperties: false
-      required: [clientId, payerName, payerReference, legalBasis, validFrom, validUntil, quotaMinutes, quotaPeriod]
+      required:
+        [clientId, payerName, payerReference, legalBasis, validFrom, validUntil, quotaMinutes, quotaPeriod]
       properties:
         clientId: { $ref: '#/components/schemas/Id' }
         payerName: { $ref: '#/components/schemas/Identifier' }

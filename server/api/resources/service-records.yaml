@@ -49,7 +49,20 @@ components:
     ServiceRecord:
       type: object
       description: '`provisional` holds until the month has ended and every statement that feeds the record is locked.'
-      required: [clientId, clientName, fileNumber, birthDate, month, providerName, provisional, workedMinutes, billableMinutes, overQuotaMinutes, sections]
+      required:
+        [
+          clientId,
+          clientName,
+          fileNumber,
+          birthDate,
+          month,
+          providerName,
+          provisional,
+          workedMinutes,
+          billableMinutes,
+          overQuotaMinutes,
+          sections,
+        ]
       properties:
         clientId: { $ref: '#/components/schemas/Id' }
         clientName: { type: string }
@@ -76,7 +89,18 @@ components:
         overQuotaMinutes: { type: integer }
     ServiceRecordQuota:
       type: object
-      required: [id, payerName, payerReference, legalBasis, validFrom, validUntil, quotaMinutes, quotaPeriod, roundingMinutes]
+      required:
+        [
+          id,
+          payerName,
+          payerReference,
+          legalBasis,
+          validFrom,
+          validUntil,
+          quotaMinutes,
+          quotaPeriod,
+          roundingMinutes,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         payerName: { type: string }
@@ -100,7 +124,22 @@ components:
         overQuotaMinutes: { type: integer }
     ServiceRecordEntry:
       type: object
-      required: [timeEntryId, userId, workerName, date, start, end, breakMin, activity, workedMinutes, billableMinutes, overQuotaMinutes, signatures, signedTimesDiffer]
+      required:
+        [
+          timeEntryId,
+          userId,
+          workerName,
+          date,
+          start,
+          end,
+          breakMin,
+          activity,
+          workedMinutes,
+          billableMinutes,
+          overQuotaMinutes,
+          signatures,
+          signedTimesDiffer,
+        ]
       properties:
         timeEntryId: { $ref: '#/components/schemas/Id' }
         userId: { $ref: '#/components/schemas/Id' }
@@ -126,7 +165,17 @@ components:
         svgPath: { type: string }
     ServiceRecordSummary:
       type: object
-      required: [clientId, clientName, fileNumber, provisional, workedMinutes, billableMinutes, overQuotaMinutes, outsideQuotaMinutes]
+      required:
+        [
+          clientId,
+          clientName,
+          fileNumber,
+          provisional,
+          workedMinutes,
+          billableMinutes,
+          overQuotaMinutes,
+          outsideQuotaMinutes,
+        ]
       properties:
         clientId: { $ref: '#/components/schemas/Id' }
         clientName: { type: string }
@@ -141,6 +190,10 @@ components:
       description: Always complete, so `nextCursor` is null.
       required: [items, nextCursor, estimatedArchiveBytes]
       properties:
-        estimatedArchiveBytes: { type: integer, description: 'For a progress bar, since the archive is streamed without a length.' }
+        estimatedArchiveBytes:
+          {
+            type: integer,
+            description: 'For a progress bar, since the archive is streamed without a length.',
+          }
         items: { type: array, items: { $ref: '#/components/schemas/ServiceRecordSummary' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }

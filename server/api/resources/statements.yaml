@@ -150,7 +150,17 @@ components:
             findings: { type: array, items: { $ref: '#/components/schemas/StatementFinding' } }
     StatementFindingKind:
       type: string
-      enum: [timer_running, documentation_missing, documentation_not_final, signature_missing, signed_times_differ, time_entry_missing, over_quota, outside_quota]
+      enum:
+        [
+          timer_running,
+          documentation_missing,
+          documentation_not_final,
+          signature_missing,
+          signed_times_differ,
+          time_entry_missing,
+          over_quota,
+          outside_quota,
+        ]
     StatementFinding:
       type: object
       description: |
