@@ -27,7 +27,9 @@ func newCreateOrganisationCommand() *cobra.Command {
 		if err != nil {
 			return err
 		}
-		return json.NewEncoder(command.OutOrStdout()).Encode(created)
+		return json.NewEncoder(command.OutOrStdout()).Encode(map[string]string{
+			"id": created.ID.String(), "code": created.Code, "apiKey": created.APIKey,
+		})
 	}
 	return command
 }

@@ -18,8 +18,8 @@ func TestApproveAbsence_RecordsAndAnnouncesDecision(t *testing.T) {
 
 	assert.Equal(t, api.AbsenceStatusApproved, record.Status)
 	assert.Equal(t, &team.coordinator.ID, record.DecidedBy)
-	assert.Equal(t, []api.AlertKind{api.AlertKindAbsenceDecided}, listAlertKinds(team.caseworker))
-	assert.Empty(t, listAlertKinds(team.coordinator))
+	assert.Equal(t, []api.AlertKind{api.AlertKindAbsenceDecided}, team.caseworker.ListAlertKinds())
+	assert.Empty(t, team.coordinator.ListAlertKinds())
 	assert.Equal(t, []string{"create", "approve"}, team.ListAuditActions(record.ID))
 }
 
@@ -83,7 +83,7 @@ func TestCancelAbsence_WithdrawsRequestOnce(t *testing.T) {
 	team.caseworker.Post(getPath(record)+"/cancel", nil).RequireSuccess()
 	team.caseworker.Post(getPath(record)+"/cancel", nil).RequireSuccess()
 
-	assert.Empty(t, listAlertKinds(team.coordinator))
+	assert.Empty(t, team.coordinator.ListAlertKinds())
 	assert.Equal(t, []string{"create", "cancel"}, team.ListAuditActions(record.ID))
 }
 

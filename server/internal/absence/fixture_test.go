@@ -50,7 +50,3 @@ func sendEndDate(caller apitest.Caller, record api.Absence, endDate string) apit
 func (t team) createApproved(input api.AbsenceInput) api.Absence {
 	return apitest.Decode[api.Absence](t.coordinator.Post(getPath(createAbsence(t.caseworker, input))+"/approve", nil))
 }
-
-func listAlertKinds(caller apitest.Caller) []api.AlertKind {
-	return api.MapSlice(apitest.ListSynced[api.Alert](caller.Pull(""), api.EntityAlert), func(record api.Alert) api.AlertKind { return record.Kind })
-}

@@ -107,7 +107,7 @@ func TestPutAbsence_SendsCoverRequestWithoutKindOrNote(t *testing.T) {
 
 	createAbsence(team.caseworker, input)
 
-	assert.Equal(t, []api.AlertKind{api.AlertKindCoverRequested}, listAlertKinds(colleague))
+	assert.Equal(t, []api.AlertKind{api.AlertKindCoverRequested}, colleague.ListAlertKinds())
 	for _, path := range []string{"/pool", "/sync"} {
 		assert.NotRegexp(t, "sick|Reachable", string(colleague.Get(path).Body))
 	}

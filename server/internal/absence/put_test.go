@@ -21,7 +21,7 @@ func TestPutAbsence_StoresVacationAsRequest(t *testing.T) {
 		ID: record.ID, UserID: team.caseworker.ID, Kind: api.AbsenceKindVacation, Status: api.AbsenceStatusRequested,
 		StartDate: apitest.ParseDate("2027-07-12"), EndDate: apitest.ParseDate("2027-07-16"), Revision: 1,
 	}, record)
-	assert.Equal(t, []api.AlertKind{api.AlertKindAbsenceRequested}, listAlertKinds(team.coordinator))
+	assert.Equal(t, []api.AlertKind{api.AlertKindAbsenceRequested}, team.coordinator.ListAlertKinds())
 }
 
 func TestPutAbsence_ApprovesSickReport(t *testing.T) {
@@ -31,7 +31,7 @@ func TestPutAbsence_ApprovesSickReport(t *testing.T) {
 	record := createAbsence(team.caseworker, newInput(api.AbsenceKindSick, "2027-01-14", "2027-01-14"))
 
 	assert.Equal(t, api.AbsenceStatusApproved, record.Status)
-	assert.Len(t, listAlertKinds(team.coordinator), 1)
+	assert.Len(t, team.coordinator.ListAlertKinds(), 1)
 }
 
 func TestPutAbsence_RejectsInvalidInput(t *testing.T) {

@@ -49,7 +49,7 @@ func List(ctx context.Context, store *database.Store, actor access.Actor, params
 	if err != nil {
 		return api.AbsenceList{}, fmt.Errorf("list absences for reader %s: %w", actor.ID, err)
 	}
-	rows, nextCursor, err := paging.Cut(rows, limit, func(row queries.ReadableAbsence) listPosition {
+	rows, nextCursor, err := paging.TruncatePage(rows, limit, func(row queries.ReadableAbsence) listPosition {
 		return listPosition{StartDate: row.StartDate, ID: row.ID}
 	})
 	return api.AbsenceList{Items: api.MapSlice(rows, convertRow), NextCursor: nextCursor}, err

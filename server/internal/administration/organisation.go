@@ -23,9 +23,9 @@ const APIKeyPrefix = "fbk_"
 
 // CreatedOrganisation holds the only copy of the API key.
 type CreatedOrganisation struct {
-	ID     uuid.UUID `json:"id"`
-	Code   string    `json:"code"`
-	APIKey string    `json:"apiKey"`
+	ID     uuid.UUID
+	Code   string
+	APIKey string
 }
 
 // CreateOrganisation adds an organisation without users.

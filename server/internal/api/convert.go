@@ -27,6 +27,14 @@ func GetValueOr[T any](value *T, fallback T) T {
 	return *value
 }
 
+// HasSameValue reports whether two optional fields are both omitted or hold equal values.
+func HasSameValue[T comparable](left, right *T) bool {
+	if left == nil || right == nil {
+		return left == right
+	}
+	return *left == *right
+}
+
 // MapSlice converts every item. The result is never nil, so it encodes as a JSON array.
 func MapSlice[Input, Output any](items []Input, convert func(Input) Output) []Output {
 	result := make([]Output, len(items))

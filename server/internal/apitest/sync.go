@@ -48,6 +48,12 @@ func ListSynced[Record any](page api.SyncPage, entity api.Entity) []Record {
 	return records
 }
 
+// ListAlertKinds returns the kinds of the alerts that a first sync gives the caller.
+func (c Caller) ListAlertKinds() []api.AlertKind {
+	alerts := ListSynced[api.Alert](c.Pull(""), api.EntityAlert)
+	return api.MapSlice(alerts, func(alert api.Alert) api.AlertKind { return alert.Kind })
+}
+
 // Socket is an open WebSocket.
 type Socket struct {
 	server     *Server

@@ -74,7 +74,7 @@ func TestRestore(t *testing.T) {
 		assert.Empty(t, findings)
 		assert.Equal(t, content, phone.Get("/files/"+fileID.String()).Body)
 	})
-	t.Run("later cursor is invalid", func(t *testing.T) {
+	t.Run("later cursor is invalid", func(*testing.T) {
 		phone.Get("/sync?cursor="+laterCursor).RequireProblem(http.StatusConflict, "cursor_invalid")
 	})
 	t.Run("reload returns the backed-up records", func(t *testing.T) {

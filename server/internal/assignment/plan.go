@@ -22,7 +22,7 @@ func Put(ctx context.Context, store *database.Store, actor access.Actor, id uuid
 	return writeAssignment(ctx, store, actor, id, func(tx *database.Tx) error {
 		row, err := getReadableRow(ctx, tx, id)
 		if isNotFound(err) {
-			return create(ctx, tx, id, input)
+			return createAssignment(ctx, tx, id, input)
 		}
 		if err != nil {
 			return err
@@ -88,7 +88,7 @@ func requireCanceller(ctx context.Context, tx *database.Tx, row queries.Assignme
 func saveFromPlatform(ctx context.Context, tx *database.Tx, id uuid.UUID, input api.AssignmentInput) error {
 	row, err := getRow(ctx, tx, id)
 	if isNotFound(err) {
-		return create(ctx, tx, id, input)
+		return createAssignment(ctx, tx, id, input)
 	}
 	if err != nil {
 		return err
@@ -105,7 +105,7 @@ func saveFromPlatform(ctx context.Context, tx *database.Tx, id uuid.UUID, input 
 	return assignToUser(ctx, tx, row, *input.OwnerID)
 }
 
-func create(ctx context.Context, tx *database.Tx, id uuid.UUID, input api.AssignmentInput) error {
+func createAssignment(ctx context.Context, tx *database.Tx, id uuid.UUID, input api.AssignmentInput) error {
 	params := queries.InsertAssignmentParams{
 		ID: id, OrgID: tx.Actor.OrgID, ClientID: input.ClientID, Kind: input.Kind, SeriesID: input.SeriesID,
 		Status: statusScheduled, OwnerID: new(api.GetValueOr(input.OwnerID, tx.Actor.ID)),

@@ -92,7 +92,7 @@ func TestPutAssignment_AlertsOwnerOncePerSeries(t *testing.T) {
 		team.coordinator.Put("/assignments/"+uuid.NewString(), input).RequireSuccess()
 	}
 
-	assert.Equal(t, []api.AlertKind{api.AlertKindAssignmentAssigned}, listAlertKinds(team.colleague))
+	assert.Equal(t, []api.AlertKind{api.AlertKindAssignmentAssigned}, team.colleague.ListAlertKinds())
 }
 
 func TestCancelAssignment_IsFinal(t *testing.T) {

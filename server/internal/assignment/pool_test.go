@@ -115,7 +115,7 @@ func TestCoverRequest_ReachesOnlyRecipient(t *testing.T) {
 	team.requestCover(team.colleague)
 
 	assert.Equal(t, &team.colleague.ID, team.colleague.ListPool()[0].CoverRecipientID)
-	assert.Equal(t, []api.AlertKind{api.AlertKindCoverRequested}, listAlertKinds(team.colleague))
+	assert.Equal(t, []api.AlertKind{api.AlertKindCoverRequested}, team.colleague.ListAlertKinds())
 	assert.Empty(t, bystander.ListPool())
 	bystander.Post(team.visitPath+"/accept", nil).RequireProblem(http.StatusNotFound, "not_found")
 }
@@ -130,7 +130,7 @@ func TestDeclineAssignment_OpensCoverRequestToAll(t *testing.T) {
 	team.colleague.Post(team.visitPath+"/decline", nil).RequireSuccess()
 
 	assert.Equal(t, []uuid.UUID{team.visit.ID}, listIDs(apitest.ListSynced[api.Assignment](bystander.Pull(cursor), api.EntityAssignment)))
-	assert.Empty(t, listAlertKinds(team.colleague))
+	assert.Empty(t, team.colleague.ListAlertKinds())
 }
 
 func TestCoverRequest_OpensToAllWhenRecipientIsAbsent(t *testing.T) {
@@ -181,7 +181,7 @@ func TestAssignAssignment_AlertsNewOwner(t *testing.T) {
 
 	team.coordinator.Post(team.visitPath+"/assign", api.AssignInput{OwnerID: team.colleague.ID}).RequireSuccess()
 
-	assert.Equal(t, []api.AlertKind{api.AlertKindAssignmentAssigned}, listAlertKinds(team.colleague))
+	assert.Equal(t, []api.AlertKind{api.AlertKindAssignmentAssigned}, team.colleague.ListAlertKinds())
 }
 
 func TestListCandidates_RanksFreeUsersWhoKnowClientFirst(t *testing.T) {
@@ -210,14 +210,14 @@ func TestPoolAlertJob_AlertsCoordinatorsOnceFrom24HoursBeforeStart(t *testing.T)
 	team.releaseVisit(team.owner)
 	team.SetNow(team.visit.Start.Add(-24*time.Hour - time.Minute))
 	team.RunPeriodicJob("alert_pool_starting_soon")
-	require.Empty(t, listAlertKinds(team.coordinator))
+	require.Empty(t, team.coordinator.ListAlertKinds())
 
 	team.SetNow(team.visit.Start.Add(-24 * time.Hour))
 	team.RunPeriodicJob("alert_pool_starting_soon")
 	team.RunPeriodicJob("alert_pool_starting_soon")
 
-	assert.Equal(t, []api.AlertKind{api.AlertKindPoolStartingSoon}, listAlertKinds(team.coordinator))
-	assert.Empty(t, listAlertKinds(team.colleague))
+	assert.Equal(t, []api.AlertKind{api.AlertKindPoolStartingSoon}, team.coordinator.ListAlertKinds())
+	assert.Empty(t, team.colleague.ListAlertKinds())
 }
 
 func TestAcceptAssignment_WithdrawsPoolAlert(t *testing.T) {
@@ -229,5 +229,5 @@ func TestAcceptAssignment_WithdrawsPoolAlert(t *testing.T) {
 
 	team.colleague.Post(team.visitPath+"/accept", nil).RequireSuccess()
 
-	assert.Empty(t, listAlertKinds(team.coordinator))
+	assert.Empty(t, team.coordinator.ListAlertKinds())
 }

@@ -101,7 +101,7 @@ func writeAssignment(
 }
 
 func convertPage(rows []queries.ReadableAssignment, limit int) (api.AssignmentList, error) {
-	rows, nextCursor, err := paging.Cut(rows, limit, func(row queries.ReadableAssignment) schedule.Position {
+	rows, nextCursor, err := paging.TruncatePage(rows, limit, func(row queries.ReadableAssignment) schedule.Position {
 		return schedule.Position{Start: row.StartAt, ID: row.ID}
 	})
 	return api.AssignmentList{Items: api.MapSlice(rows, convertRow), NextCursor: nextCursor}, err

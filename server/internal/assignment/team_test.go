@@ -74,11 +74,6 @@ func (team team) getClient(reader apitest.Caller) apitest.Response {
 	return reader.Get("/clients/" + team.client.ID.String())
 }
 
-func listAlertKinds(user apitest.Caller) []api.AlertKind {
-	alerts := apitest.ListSynced[api.Alert](user.Pull(""), api.EntityAlert)
-	return api.MapSlice(alerts, func(alert api.Alert) api.AlertKind { return alert.Kind })
-}
-
 func listIDs(assignments []api.Assignment) []uuid.UUID {
 	return api.MapSlice(assignments, func(assignment api.Assignment) uuid.UUID { return assignment.ID })
 }

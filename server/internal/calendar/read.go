@@ -28,7 +28,7 @@ func List(ctx context.Context, store *database.Store, actor access.Actor, params
 	if err != nil {
 		return api.CalendarItemList{}, fmt.Errorf("list calendar items for reader %s: %w", actor.ID, err)
 	}
-	rows, nextCursor, err := paging.Cut(rows, limit, func(row queries.ReadableCalendarItem) schedule.Position {
+	rows, nextCursor, err := paging.TruncatePage(rows, limit, func(row queries.ReadableCalendarItem) schedule.Position {
 		return schedule.Position{Start: row.StartAt, ID: row.ID}
 	})
 	return api.CalendarItemList{Items: api.MapSlice(rows, convertRow), NextCursor: nextCursor}, err

@@ -19,7 +19,7 @@ import (
 // Put creates or updates a calendar item.
 func Put(ctx context.Context, store *database.Store, actor access.Actor, id uuid.UUID, input api.CalendarItemInput) (api.CalendarItem, error) {
 	return database.Write(ctx, store, actor, func(tx *database.Tx) (api.CalendarItem, error) {
-		if err := save(ctx, tx, id, input); err != nil {
+		if err := saveItem(ctx, tx, id, input); err != nil {
 			return api.CalendarItem{}, err
 		}
 		row, err := tx.GetReadableCalendarItem(ctx, actor.ID, id)
@@ -44,7 +44,7 @@ func Delete(ctx context.Context, store *database.Store, actor access.Actor, id u
 	})
 }
 
-func save(ctx context.Context, tx *database.Tx, id uuid.UUID, input api.CalendarItemInput) error {
+func saveItem(ctx context.Context, tx *database.Tx, id uuid.UUID, input api.CalendarItemInput) error {
 	period, err := schedule.NewRange(input.Start, input.End)
 	if err != nil {
 		return err
@@ -57,15 +57,15 @@ func save(ctx context.Context, tx *database.Tx, id uuid.UUID, input api.Calendar
 	}
 	stored, err := tx.GetReadableCalendarItem(ctx, tx.Actor.ID, id)
 	if database.IsNoRows(err) {
-		return create(ctx, tx, id, input)
+		return createItem(ctx, tx, id, input)
 	}
 	if err != nil {
 		return fmt.Errorf("get calendar item %s: %w", id, err)
 	}
-	return update(ctx, tx, stored, input)
+	return updateItem(ctx, tx, stored, input)
 }
 
-func create(ctx context.Context, tx *database.Tx, id uuid.UUID, input api.CalendarItemInput) error {
+func createItem(ctx context.Context, tx *database.Tx, id uuid.UUID, input api.CalendarItemInput) error {
 	params := queries.InsertCalendarItemParams{
 		ID: id, OrgID: tx.Actor.OrgID, UserID: api.GetValueOr(input.UserID, tx.Actor.ID), Kind: string(input.Kind),
 		Title: input.Title, StartAt: input.Start, EndAt: input.End, ClientID: input.ClientID, SeriesID: input.SeriesID,
@@ -82,7 +82,7 @@ func create(ctx context.Context, tx *database.Tx, id uuid.UUID, input api.Calend
 	return nil
 }
 
-func update(ctx context.Context, tx *database.Tx, stored queries.ReadableCalendarItem, input api.CalendarItemInput) error {
+func updateItem(ctx context.Context, tx *database.Tx, stored queries.ReadableCalendarItem, input api.CalendarItemInput) error {
 	if err := requireEditor(tx.Actor, stored); err != nil {
 		return err
 	}

@@ -66,7 +66,7 @@ func List(ctx context.Context, store *database.Store, actor access.Actor, params
 	if err != nil {
 		return api.ClientList{}, fmt.Errorf("list clients for reader %s: %w", actor.ID, err)
 	}
-	rows, nextCursor, err := paging.Cut(rows, limit, func(row queries.ReadableClient) uuid.UUID { return row.ID })
+	rows, nextCursor, err := paging.TruncatePage(rows, limit, func(row queries.ReadableClient) uuid.UUID { return row.ID })
 	return api.ClientList{Items: api.MapSlice(rows, convertRow), NextCursor: nextCursor}, err
 }
 

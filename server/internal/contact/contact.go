@@ -28,9 +28,9 @@ func Put(ctx context.Context, store *database.Store, actor access.Actor, id uuid
 		stored, err := tx.GetReadableContact(ctx, actor.ID, id)
 		switch {
 		case database.IsNoRows(err):
-			err = create(ctx, tx, id, input)
+			err = createContact(ctx, tx, id, input)
 		case err == nil:
-			err = update(ctx, tx, stored, input)
+			err = updateContact(ctx, tx, stored, input)
 		}
 		if err != nil {
 			return api.Contact{}, fmt.Errorf("save contact %s: %w", id, err)
@@ -40,7 +40,7 @@ func Put(ctx context.Context, store *database.Store, actor access.Actor, id uuid
 	})
 }
 
-func create(ctx context.Context, tx *database.Tx, id uuid.UUID, input api.ContactInput) error {
+func createContact(ctx context.Context, tx *database.Tx, id uuid.UUID, input api.ContactInput) error {
 	err := tx.InsertContact(ctx, queries.InsertContactParams{
 		ID: id, OrgID: tx.Actor.OrgID, ClientID: input.ClientID,
 		Name: input.Name, Relation: input.Relation, Phone: input.Phone, Email: input.Email,
@@ -51,7 +51,7 @@ func create(ctx context.Context, tx *database.Tx, id uuid.UUID, input api.Contac
 	return audit.Append(ctx, tx, api.EntityContact, id, "create")
 }
 
-func update(ctx context.Context, tx *database.Tx, stored queries.ReadableContact, input api.ContactInput) error {
+func updateContact(ctx context.Context, tx *database.Tx, stored queries.ReadableContact, input api.ContactInput) error {
 	if input.ClientID != stored.ClientID {
 		return problem.Invalid("invalid_request", "clientId of contact %s cannot change", stored.ID)
 	}
@@ -104,7 +104,7 @@ func ListByClient(
 	if err != nil {
 		return api.ContactList{}, fmt.Errorf("list contacts of client %s: %w", clientID, err)
 	}
-	rows, nextCursor, err := paging.Cut(rows, limit, func(row queries.ReadableContact) uuid.UUID { return row.ID })
+	rows, nextCursor, err := paging.TruncatePage(rows, limit, func(row queries.ReadableContact) uuid.UUID { return row.ID })
 	return api.ContactList{Items: api.MapSlice(rows, convertRow), NextCursor: nextCursor}, err
 }
 

@@ -28,7 +28,7 @@ func AcknowledgeConcern(
 		if err := actor.RequireCoordinator(); err != nil {
 			return api.Documentation{}, err
 		}
-		if !equalOptional(entry.ConcernSummary, &input.ConcernSummary) {
+		if !api.HasSameValue(entry.ConcernSummary, &input.ConcernSummary) {
 			return api.Documentation{}, problem.Conflict("concern_changed", "concernSummary differs from that of documentation %s", id)
 		}
 		if hasOpenConcern(entry) {

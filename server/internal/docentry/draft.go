@@ -121,7 +121,7 @@ func updateDraft(ctx context.Context, tx *database.Tx, entry entryRow, input api
 	if err := problem.CheckRevision(input.Revision, entry.Revision); err != nil {
 		return err
 	}
-	if values.ClientID != entry.ClientID || !equalOptional(input.SupersedesID, entry.SupersedesID) {
+	if values.ClientID != entry.ClientID || !api.HasSameValue(input.SupersedesID, entry.SupersedesID) {
 		return problem.Invalid("invalid_request", "clientId and supersedesId of documentation %s cannot change", entry.ID)
 	}
 	values, _, err := applyStoredRules(ctx, tx, entry.SupersedesID, values)
@@ -158,7 +158,7 @@ func propagateUpdate(ctx context.Context, tx *database.Tx, before entryRow, valu
 			return err
 		}
 	}
-	if values.ConcernSummary != nil && !equalOptional(before.ConcernSummary, values.ConcernSummary) {
+	if values.ConcernSummary != nil && !api.HasSameValue(before.ConcernSummary, values.ConcernSummary) {
 		if err := raiseConcern(ctx, tx, before.ID); err != nil {
 			return err
 		}

@@ -87,7 +87,7 @@ func checkUploadsComplete(ctx context.Context, tx *database.Tx, entry entryRow) 
 	}
 	// A correction also lists attachments of earlier versions. Any other readable file is no attachment.
 	files = slices.DeleteFunc(files, func(asset api.FileAsset) bool {
-		return asset.DocID == nil || !equalOptional(asset.ClientID, &entry.ClientID)
+		return asset.DocID == nil || !api.HasSameValue(asset.ClientID, &entry.ClientID)
 	})
 	if missingCount := len(entry.FileIds) - len(files); missingCount > 0 {
 		return problem.Conflict("attachments_not_uploaded", "%d attachments of documentation %s are not uploaded", missingCount, entry.ID)

@@ -112,7 +112,7 @@ func normaliseValues(values coveredValues) coveredValues {
 // matchesInScope reports whether a signature of scope that covers one set of values covers the other too.
 func (v coveredValues) matchesInScope(other coveredValues, scope api.SignatureScope) bool {
 	hasSameAttendance := v.ClientID == other.ClientID && v.AuthorID == other.AuthorID && v.Type == other.Type &&
-		v.OccurredAt.Equal(other.OccurredAt) && equalOptional(v.EndedAt, other.EndedAt)
+		v.OccurredAt.Equal(other.OccurredAt) && api.HasSameValue(v.EndedAt, other.EndedAt)
 	if scope == api.SignatureScopeAttendance {
 		return hasSameAttendance
 	}
@@ -122,15 +122,8 @@ func (v coveredValues) matchesInScope(other coveredValues, scope api.SignatureSc
 
 func (v draftValues) equals(other draftValues) bool {
 	return v.matchesInScope(other.coveredValues, api.SignatureScopeContent) && v.Confidential == other.Confidential &&
-		equalOptional(v.AssignmentID, other.AssignmentID) && equalOptional(v.CorrectionReason, other.CorrectionReason) &&
-		equalOptional(v.ConcernSummary, other.ConcernSummary)
-}
-
-func equalOptional[T comparable](left, right *T) bool {
-	if left == nil || right == nil {
-		return left == right
-	}
-	return *left == *right
+		api.HasSameValue(v.AssignmentID, other.AssignmentID) && api.HasSameValue(v.CorrectionReason, other.CorrectionReason) &&
+		api.HasSameValue(v.ConcernSummary, other.ConcernSummary)
 }
 
 // hasSameIDs ignores order. left has no duplicates.

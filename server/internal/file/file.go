@@ -53,7 +53,7 @@ func ListByClient(
 	if err != nil {
 		return api.FileAssetList{}, fmt.Errorf("list files of client %s: %w", clientID, err)
 	}
-	rows, nextCursor, err := paging.Cut(rows, limit, func(row queries.ReadableFile) uuid.UUID { return row.ID })
+	rows, nextCursor, err := paging.TruncatePage(rows, limit, func(row queries.ReadableFile) uuid.UUID { return row.ID })
 	return api.FileAssetList{Items: api.MapSlice(rows, convertRow), NextCursor: nextCursor}, err
 }
 

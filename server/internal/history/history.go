@@ -42,7 +42,7 @@ func List(
 		if err != nil {
 			return api.HistoryList{}, fmt.Errorf("list history of client %s: %w", clientID, err)
 		}
-		positions, nextCursor, err := paging.Cut(positions, limit, func(row position) position { return row })
+		positions, nextCursor, err := paging.TruncatePage(positions, limit, func(row position) position { return row })
 		if err != nil {
 			return api.HistoryList{}, err
 		}

@@ -43,6 +43,6 @@ func (r downloadResponse) write(w http.ResponseWriter) error {
 	return nil
 }
 
-func namesMediaType(accept *string, mediaType string) bool {
+func acceptsMediaType(accept *string, mediaType string) bool {
 	return strings.Contains(strings.ToLower(api.GetValueOr(accept, "")), mediaType)
 }

@@ -11,10 +11,10 @@ import (
 func (s *Server) GetServiceRecord(ctx context.Context, request api.GetServiceRecordRequestObject) (api.GetServiceRecordResponseObject, error) {
 	actor, month := getActor(ctx), yearmonth.MustParse(request.Month)
 	switch {
-	case namesMediaType(request.Params.Accept, "application/pdf"):
+	case acceptsMediaType(request.Params.Accept, "application/pdf"):
 		file, err := servicerecord.ExportPDF(ctx, s.Store, actor, request.ID, month)
 		return s.newDownloadResponse(file), err
-	case namesMediaType(request.Params.Accept, "text/csv"):
+	case acceptsMediaType(request.Params.Accept, "text/csv"):
 		file, err := servicerecord.ExportCSV(ctx, s.Store, actor, request.ID, month)
 		return s.newDownloadResponse(file), err
 	default:

@@ -40,7 +40,7 @@ func (s *Server) LockSubmittedStatements(ctx context.Context, request api.LockSu
 
 func (s *Server) ExportTimeEntries(ctx context.Context, request api.ExportTimeEntriesRequestObject) (api.ExportTimeEntriesResponseObject, error) {
 	export := statement.ExportXLSX
-	if namesMediaType(request.Params.Accept, "text/csv") {
+	if acceptsMediaType(request.Params.Accept, "text/csv") {
 		export = statement.ExportCSV
 	}
 	file, err := export(ctx, s.Store, getActor(ctx), yearmonth.MustParse(request.Month), request.Params.UserID)

@@ -97,7 +97,7 @@ func ListMessages(
 	if err != nil {
 		return api.MessageList{}, fmt.Errorf("list messages of thread %s: %w", threadID, err)
 	}
-	rows, nextCursor, err := paging.Cut(rows, limit, func(row queries.ReadableMessage) int { return row.Sequence })
+	rows, nextCursor, err := paging.TruncatePage(rows, limit, func(row queries.ReadableMessage) int { return row.Sequence })
 	if err != nil {
 		return api.MessageList{}, err
 	}

@@ -98,7 +98,7 @@ func ListThreads(ctx context.Context, store *database.Store, actor access.Actor,
 	if err != nil {
 		return api.ThreadList{}, fmt.Errorf("list threads for reader %s: %w", actor.ID, err)
 	}
-	rows, nextCursor, err := paging.Cut(rows, limit, func(row queries.ReadableThread) uuid.UUID { return row.ID })
+	rows, nextCursor, err := paging.TruncatePage(rows, limit, func(row queries.ReadableThread) uuid.UUID { return row.ID })
 	if err != nil {
 		return api.ThreadList{}, err
 	}

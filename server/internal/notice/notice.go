@@ -102,7 +102,7 @@ func List(ctx context.Context, store *database.Store, actor access.Actor, params
 	if err != nil {
 		return api.NoticeList{}, fmt.Errorf("list notices for reader %s: %w", actor.ID, err)
 	}
-	rows, nextCursor, err := paging.Cut(rows, limit, func(row queries.ReadableNotice) listPosition {
+	rows, nextCursor, err := paging.TruncatePage(rows, limit, func(row queries.ReadableNotice) listPosition {
 		return listPosition{PublishedAt: row.PublishedAt, ID: row.ID}
 	})
 	return api.NoticeList{Items: api.MapSlice(rows, convertRow), NextCursor: nextCursor}, err

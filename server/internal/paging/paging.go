@@ -12,7 +12,7 @@ import (
 
 const defaultLimit = 50
 
-// GetLimit returns the requested page size. Query one row more, and pass the rows to Cut.
+// GetLimit returns the requested page size. Query one row more, and pass the rows to TruncatePage.
 func GetLimit(limit *int) int {
 	return api.GetValueOr(limit, defaultLimit)
 }
@@ -39,8 +39,8 @@ func DecodeCursor[Position any](cursor *string, firstPosition Position) (Positio
 	return position, nil
 }
 
-// Cut returns the first limit rows, and the next cursor if rows has more.
-func Cut[Row, Position any](rows []Row, limit int, getPosition func(Row) Position) ([]Row, *string, error) {
+// TruncatePage returns the first limit rows, and the next cursor if rows has more.
+func TruncatePage[Row, Position any](rows []Row, limit int, getPosition func(Row) Position) ([]Row, *string, error) {
 	if len(rows) <= limit {
 		return rows, nil, nil
 	}

@@ -75,13 +75,6 @@ func (d *Document) WriteTable(table Table) {
 	d.drawRow(table.Columns, total)
 }
 
-// WriteRow writes cells side by side, without a header or a rule.
-func (d *Document) WriteRow(columns []Column, cells ...Cell) {
-	row := d.measureRow(columns, cells)
-	d.Reserve(row.height)
-	d.drawRow(columns, row)
-}
-
 func (d *Document) measureRow(columns []Column, cells []Cell) measuredRow {
 	row := measuredRow{cells: cells}
 	for index, cell := range cells {

@@ -59,7 +59,7 @@ func List(ctx context.Context, store *database.Store, actor access.Actor, params
 	if err != nil {
 		return api.StaffList{}, fmt.Errorf("list staff of organisation %s: %w", actor.OrgID, err)
 	}
-	rows, nextCursor, err := paging.Cut(rows, limit, func(row queries.PageStaffRow) uuid.UUID { return row.ID })
+	rows, nextCursor, err := paging.TruncatePage(rows, limit, func(row queries.PageStaffRow) uuid.UUID { return row.ID })
 
 	calendar := holiday.NewCalendar(settings.FederalState, settings.ExtraDaysOff, today.Year())
 	members := api.MapSlice(rows, func(row queries.PageStaffRow) api.StaffMember {

@@ -37,8 +37,8 @@ func TestReminder_AlertsOnceAndOnlyUsersWithEntries(t *testing.T) {
 	b.RunPeriodicJob(reminderJob)
 	b.RunPeriodicJob(reminderJob)
 
-	assert.Equal(t, []api.AlertKind{api.AlertKindStatementDue}, listAlertKinds(b.Worker))
-	assert.Empty(t, listAlertKinds(b.Manager))
+	assert.Equal(t, []api.AlertKind{api.AlertKindStatementDue}, b.Worker.ListAlertKinds())
+	assert.Empty(t, b.Manager.ListAlertKinds())
 }
 
 func TestReminder_EndsWithSubmission(t *testing.T) {
@@ -50,7 +50,7 @@ func TestReminder_EndsWithSubmission(t *testing.T) {
 	b.SubmitMonth(march)
 	b.RunPeriodicJob(reminderJob)
 
-	assert.Empty(t, listAlertKinds(b.Worker))
+	assert.Empty(t, b.Worker.ListAlertKinds())
 }
 
 func TestReminder_IsNotSentAtNight(t *testing.T) {
@@ -61,7 +61,7 @@ func TestReminder_IsNotSentAtNight(t *testing.T) {
 
 	b.RunPeriodicJob(reminderJob)
 
-	assert.Empty(t, listAlertKinds(b.Worker))
+	assert.Empty(t, b.Worker.ListAlertKinds())
 }
 
 func TestMonthEnd_LeavesTheAuditChainIntact(t *testing.T) {

@@ -25,10 +25,6 @@ func putMarchEntry(b apitest.Billing) apitest.Response {
 	return b.Worker.Put("/time-entries/"+uuid.NewString(), b.NewEntryInput("2027-03-31 15:00", 30))
 }
 
-func listAlertKinds(user apitest.Caller) []api.AlertKind {
-	return api.MapSlice(apitest.ListSynced[api.Alert](user.Pull(""), api.EntityAlert), func(alert api.Alert) api.AlertKind { return alert.Kind })
-}
-
 func TestLock_RejectsLaterEntryAndIsFinal(t *testing.T) {
 	t.Parallel()
 	b := apitest.NewBilling(t)
@@ -86,10 +82,10 @@ func TestReopen_AlertsOwnerUntilTheNextSubmission(t *testing.T) {
 	b.SubmitMonth(march)
 
 	b.Manager.Post(b.Worker.GetStatementPath(march)+"/reopen", reopenInput).RequireSuccess()
-	assert.Equal(t, []api.AlertKind{api.AlertKindStatementReopened}, listAlertKinds(b.Worker))
+	assert.Equal(t, []api.AlertKind{api.AlertKindStatementReopened}, b.Worker.ListAlertKinds())
 
 	assert.Nil(t, b.SubmitMonth(march).ReopenReason)
-	assert.Empty(t, listAlertKinds(b.Worker))
+	assert.Empty(t, b.Worker.ListAlertKinds())
 }
 
 func TestSubmit_RejectsEveryMonthThatTheTimerRunsIn(t *testing.T) {

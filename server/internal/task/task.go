@@ -23,9 +23,9 @@ func Put(ctx context.Context, store *database.Store, actor access.Actor, id uuid
 		stored, err := tx.GetReadableTask(ctx, actor.ID, id)
 		switch {
 		case database.IsNoRows(err):
-			err = create(ctx, tx, id, input)
+			err = createTask(ctx, tx, id, input)
 		case err == nil:
-			err = update(ctx, tx, stored, input)
+			err = updateTask(ctx, tx, stored, input)
 		}
 		if err != nil {
 			return api.Task{}, fmt.Errorf("save task %s: %w", id, err)
@@ -35,20 +35,20 @@ func Put(ctx context.Context, store *database.Store, actor access.Actor, id uuid
 				return api.Task{}, err
 			}
 		}
-		return get(ctx, tx.Queries, actor, id)
+		return getTask(ctx, tx.Queries, actor, id)
 	})
 }
 
 // SetDone completes or reopens a task. Whoever reads it may, so that a successor can finish a client's tasks.
 func SetDone(ctx context.Context, store *database.Store, actor access.Actor, id uuid.UUID, isDone bool) (api.Task, error) {
 	return database.Write(ctx, store, actor, func(tx *database.Tx) (api.Task, error) {
-		if _, err := get(ctx, tx.Queries, actor, id); err != nil {
+		if _, err := getTask(ctx, tx.Queries, actor, id); err != nil {
 			return api.Task{}, err
 		}
 		if err := saveDone(ctx, tx, id, isDone); err != nil {
 			return api.Task{}, err
 		}
-		return get(ctx, tx.Queries, actor, id)
+		return getTask(ctx, tx.Queries, actor, id)
 	})
 }
 
@@ -72,7 +72,7 @@ func Delete(ctx context.Context, store *database.Store, actor access.Actor, id u
 	})
 }
 
-func create(ctx context.Context, tx *database.Tx, id uuid.UUID, input api.TaskInput) error {
+func createTask(ctx context.Context, tx *database.Tx, id uuid.UUID, input api.TaskInput) error {
 	assigneeID := api.GetValueOr(input.UserID, tx.Actor.ID)
 	if err := checkAssignee(ctx, tx, assigneeID, input.ClientID); err != nil {
 		return err
@@ -90,7 +90,7 @@ func create(ctx context.Context, tx *database.Tx, id uuid.UUID, input api.TaskIn
 	return alert.Send(ctx, tx, api.AlertKindTaskAssigned, api.EntityTask, id, assigneeID)
 }
 
-func update(ctx context.Context, tx *database.Tx, stored queries.ReadableTask, input api.TaskInput) error {
+func updateTask(ctx context.Context, tx *database.Tx, stored queries.ReadableTask, input api.TaskInput) error {
 	if err := requireEditor(tx.Actor, stored); err != nil {
 		return err
 	}

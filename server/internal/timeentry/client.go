@@ -3,7 +3,6 @@ package timeentry
 import (
 	"context"
 	"fmt"
-	"reflect"
 
 	"fallbuch/server/internal/api"
 	"fallbuch/server/internal/assignment"
@@ -37,7 +36,7 @@ func checkClient(ctx context.Context, tx *database.Tx, entry api.TimeEntry, stor
 			return err
 		}
 	}
-	if isBooked && stored != nil && reflect.DeepEqual(stored.AssignmentID, entry.AssignmentID) {
+	if isBooked && stored != nil && api.HasSameValue(stored.AssignmentID, entry.AssignmentID) {
 		return nil
 	}
 	return assignment.CheckLink(ctx, tx, entry.AssignmentID, *entry.ClientID)
@@ -49,7 +48,7 @@ func checkClient(ctx context.Context, tx *database.Tx, entry api.TimeEntry, stor
 func isAlreadyBooked(ctx context.Context, tx *database.Tx, entry api.TimeEntry, stored *api.TimeEntry) (bool, error) {
 	day := tx.Actor.GetDay(entry.Start)
 	if stored != nil {
-		return reflect.DeepEqual(stored.ClientID, entry.ClientID) && day.Equal(tx.Actor.GetDay(stored.Start)), nil
+		return api.HasSameValue(stored.ClientID, entry.ClientID) && day.Equal(tx.Actor.GetDay(stored.Start)), nil
 	}
 	if entry.Source != api.TimeEntrySourceTimer || entry.End == nil || !entry.Start.Equal(tx.Actor.GetDayStart(day)) {
 		return false, nil

@@ -41,7 +41,7 @@ func List(ctx context.Context, store *database.Store, actor access.Actor, params
 	if err != nil {
 		return api.TimeEntryList{}, fmt.Errorf("list time entries of user %s in %s: %w", userID, params.Month, err)
 	}
-	rows, nextCursor, err := paging.Cut(rows, limit, func(row queries.ReadableTimeEntry) listPosition {
+	rows, nextCursor, err := paging.TruncatePage(rows, limit, func(row queries.ReadableTimeEntry) listPosition {
 		return listPosition{Start: row.StartAt, ID: row.ID}
 	})
 	return api.TimeEntryList{Items: api.MapSlice(rows, ConvertRow), NextCursor: nextCursor}, err
@@ -53,7 +53,7 @@ func ListByIDs(ctx context.Context, q *queries.Queries, actor access.Actor, ids 
 	return api.MapSlice(rows, ConvertRow), err
 }
 
-func get(ctx context.Context, tx *database.Tx, id uuid.UUID) (api.TimeEntry, error) {
+func getEntry(ctx context.Context, tx *database.Tx, id uuid.UUID) (api.TimeEntry, error) {
 	row, err := tx.GetReadableTimeEntry(ctx, tx.Actor.ID, id)
 	if err != nil {
 		return api.TimeEntry{}, problem.WrapLookup(err, "time entry", id)

@@ -38,10 +38,10 @@ func Put(ctx context.Context, store *database.Store, actor access.Actor, id uuid
 		if entry.DocID, err = findDocumentationID(ctx, tx, entry, input.DocID); err != nil {
 			return api.TimeEntry{}, err
 		}
-		if err := save(ctx, tx, entry, stored); err != nil {
+		if err := saveEntry(ctx, tx, entry, stored); err != nil {
 			return api.TimeEntry{}, err
 		}
-		return get(ctx, tx, id)
+		return getEntry(ctx, tx, id)
 	})
 }
 
@@ -71,7 +71,7 @@ func findOwnEntry(ctx context.Context, tx *database.Tx, id uuid.UUID) (*api.Time
 	if !exists {
 		return nil, nil //nolint:nilnil // A PUT to an unused id creates the entry.
 	}
-	stored, err := get(ctx, tx, id)
+	stored, err := getEntry(ctx, tx, id)
 	if err != nil {
 		return nil, err
 	}
@@ -104,7 +104,7 @@ func truncateToMinute(instant time.Time) time.Time {
 	return instant.UTC().Truncate(time.Minute)
 }
 
-func save(ctx context.Context, tx *database.Tx, entry api.TimeEntry, stored *api.TimeEntry) error {
+func saveEntry(ctx context.Context, tx *database.Tx, entry api.TimeEntry, stored *api.TimeEntry) error {
 	if stored == nil || isEdited(entry, *stored) {
 		entry.Revision++
 	}

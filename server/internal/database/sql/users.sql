@@ -4,9 +4,6 @@ SELECT * FROM users WHERE org_id = @org_id AND id = @id;
 -- name: ListReadableUsers :many
 SELECT * FROM readable_users WHERE reader_id = @reader_id AND id = ANY (@ids::uuid[]);
 
--- name: ListActiveUsers :many
-SELECT * FROM users WHERE org_id = @org_id AND active ORDER BY display_name, id;
-
 -- name: ListCoordinatorIDs :many
 SELECT id FROM users WHERE org_id = @org_id AND active AND role <> 'caseworker';
 
