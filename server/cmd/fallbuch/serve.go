@@ -56,6 +56,9 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	if err := os.MkdirAll(settings.FileDirectory, 0o700); err != nil {
+		return fmt.Errorf("create FILE_DIRECTORY: %w", err)
+	}
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
 	sendMail, err := mail.NewSender(settings.SMTPURL, settings.MailFrom, logger)
 	if err != nil {
