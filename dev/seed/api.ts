@@ -10,7 +10,7 @@ export type Api = Client<paths>;
 export const TEST_PASSWORD = 'fallbuch-test-2027';
 
 /** A typed client that throws for any status but 2xx. */
-export function createApi(apiUrl: string, bearerToken?: string): Api {
+function createApi(apiUrl: string, bearerToken?: string): Api {
   const api = createClient<paths>({
     baseUrl: apiUrl,
     headers: bearerToken ? { Authorization: `Bearer ${bearerToken}` } : {},

@@ -40,7 +40,7 @@ type SeedClientDefinition = Omit<ClientInput, 'assignedUserIds' | 'status' | 'bi
 const kassel = { postcode: '34127', town: 'Kassel', custody: 'Beide Eltern', language: 'Deutsch' };
 const vellmar = { ...kassel, postcode: '34246', town: 'Vellmar' };
 
-export const clientDefinitions = {
+const clientDefinitions = {
   mia: {
     ...kassel,
     fileNumber: '25-0291',

@@ -13,7 +13,7 @@ import { listTokens, ORGANISATION_CODE, type World } from './world';
 const MAX_DRAIN_ROUNDS = 10;
 
 /** Turns the faults off and syncs until no phone has an unsent change. */
-export async function drainOutboxes(world: World): Promise<void> {
+export async function replayOutboxes(world: World): Promise<void> {
   await Promise.all(world.runningSyncs);
   world.network.faultRate = 0;
   for (const phone of world.phones) {

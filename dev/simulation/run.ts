@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { buildServer } from '../scripts/backend';
 import { startTemporaryServer } from '../scripts/temporary-server';
-import { checkAuditChain, checkCaches, checkLedger, drainOutboxes } from './checks';
+import { checkAuditChain, checkCaches, checkLedger, replayOutboxes } from './checks';
 import { runRandomOperation } from './operations';
 import { createRandom } from './random';
 import { createWorld } from './world';
@@ -25,7 +25,7 @@ async function runSimulation(): Promise<void> {
     const network = { faultRate: FAULT_RATE, sendsIdempotencyKeys: !options['without-idempotency'] };
     const world = await createWorld(server, createRandom(Number(options.seed)), network);
     for (let index = 0; index < Number(options.operations); index++) await runRandomOperation(world);
-    await drainOutboxes(world);
+    await replayOutboxes(world);
     await checkLedger(world);
     await checkCaches(world);
     await checkAuditChain(world);

@@ -32,7 +32,7 @@ export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }) {
   );
 }
 
-export function FirstSyncCard({ fraction }: { fraction: number }) {
+function FirstSyncCard({ fraction }: { fraction: number }) {
   const { t } = useTranslation();
   return (
     <Card className="gap-2.5">

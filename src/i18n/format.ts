@@ -3,7 +3,17 @@ import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
 import type { TFunction } from 'i18next';
 
-import { getClockTime, getDay, getDaysBetween, type Day, type Instant, type Month } from '@/lib/dates';
+import {
+  getClockTime,
+  getDay,
+  getDayOfMonth,
+  getDaysBetween,
+  getFirstDayOfMonth,
+  getMonthOfDay,
+  type Day,
+  type Instant,
+  type Month,
+} from '@/lib/dates';
 
 import type { Language } from './resources';
 
@@ -69,9 +79,9 @@ export function createFormat({ t, language, timeZone, today }: FormatOptions) {
 
   function formatDayRange(firstDay: Day, lastDay: Day): string {
     if (firstDay === lastDay) return formatDay(firstDay, 'short');
-    const isOneMonth = firstDay.slice(0, 7) === lastDay.slice(0, 7);
+    const isOneMonth = getMonthOfDay(firstDay) === getMonthOfDay(lastDay);
     const firstText = isOneMonth
-      ? `${Number(firstDay.slice(8))}${language === 'de' ? '.' : ''}`
+      ? `${getDayOfMonth(firstDay)}${language === 'de' ? '.' : ''}`
       : formatDay(firstDay, 'short');
     return `${firstText}–${formatDay(lastDay, 'short')}`;
   }
@@ -103,7 +113,7 @@ export function createFormat({ t, language, timeZone, today }: FormatOptions) {
     formatDay,
     formatRelativeDay,
     formatDayRange,
-    formatMonth: (month: Month) => formatDay(`${month}-01`, 'monthAndYear'),
+    formatMonth: (month: Month) => formatDay(getFirstDayOfMonth(month), 'monthAndYear'),
     formatTime,
     formatTimeRange,
     formatDateTime,

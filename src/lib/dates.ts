@@ -119,12 +119,31 @@ export function getWeekStart(day: Day): Day {
   return addDays(day, 1 - getIsoWeekday(day));
 }
 
+/** Monday to Sunday of the week that contains `day`. */
+export function listWeekDays(day: Day): Day[] {
+  const monday = getWeekStart(day);
+  return listDays(monday, addDays(monday, 6));
+}
+
+export function getMonthOfDay(day: Day): Month {
+  return day.slice(0, 7);
+}
+
+/** From 1 to 31. */
+export function getDayOfMonth(day: Day): number {
+  return Number(day.slice(8));
+}
+
+export function getFirstDayOfMonth(month: Month): Day {
+  return `${month}-01`;
+}
+
 export function addMonths(month: Month, monthCount: number): Month {
-  const date = new Date(`${month}-01`);
+  const date = new Date(getFirstDayOfMonth(month));
   date.setUTCMonth(date.getUTCMonth() + monthCount);
   return date.toISOString().slice(0, 7);
 }
 
 export function getLastDayOfMonth(month: Month): Day {
-  return addDays(`${addMonths(month, 1)}-01`, -1);
+  return addDays(getFirstDayOfMonth(addMonths(month, 1)), -1);
 }

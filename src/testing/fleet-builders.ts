@@ -6,7 +6,7 @@ import { getInstant, type ClockTime } from '@/lib/dates';
 
 import { TEST_ORG_ID, TEST_USER_ID } from './builders';
 
-export const TEST_VEHICLE_ID = '00000000-0000-4000-8000-000000000003';
+const TEST_VEHICLE_ID = '00000000-0000-4000-8000-000000000003';
 
 /** Berlin times, by default on the day after the tests' today. */
 export function buildSlot(start: ClockTime, end: ClockTime, day = '2027-01-15'): Slot {

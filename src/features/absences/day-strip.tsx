@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Absence } from '@/api/schema';
 import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
-import { getIsoWeekday, type Day } from '@/lib/dates';
+import { getDayOfMonth, getIsoWeekday, type Day } from '@/lib/dates';
 import { useColors } from '@/theme/theme-provider';
 import type { ColorName } from '@/theme/tokens';
 
@@ -37,7 +37,7 @@ export function DayStripHeader({ days }: { days: Day[] }) {
               allowFontScaling={false}
               className="absolute w-10 text-center"
             >
-              {isWeek ? formatDay(day, 'weekdayAbbreviation') : Number(day.slice(8))}
+              {isWeek ? formatDay(day, 'weekdayAbbreviation') : getDayOfMonth(day)}
             </Text>
           )}
         </View>

@@ -3,9 +3,20 @@ import { Pressable, View } from 'react-native';
 
 import { joinClasses } from '@/components/class-names';
 import { Text } from '@/components/text';
+import { WeekdayNames } from '@/components/weekday-names';
 import { joinParts } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
-import { addDays, getLastDayOfMonth, getWeekStart, listDays, type Day, type Month } from '@/lib/dates';
+import {
+  addDays,
+  getDayOfMonth,
+  getFirstDayOfMonth,
+  getLastDayOfMonth,
+  getMonthOfDay,
+  getWeekStart,
+  listWeekDays,
+  type Day,
+  type Month,
+} from '@/lib/dates';
 
 import { isWorkingDay, type WorkCalendar } from './balance';
 import { useHolidays } from './holidays';
@@ -23,11 +34,11 @@ interface RangeCalendarProps {
 function listWeeks(month: Month): Day[][] {
   const weeks: Day[][] = [];
   for (
-    let monday = getWeekStart(`${month}-01`);
+    let monday = getWeekStart(getFirstDayOfMonth(month));
     monday <= getLastDayOfMonth(month);
     monday = addDays(monday, 7)
   ) {
-    weeks.push(listDays(monday, addDays(monday, 6)));
+    weeks.push(listWeekDays(monday));
   }
   return weeks;
 }
@@ -35,25 +46,13 @@ function listWeeks(month: Month): Day[][] {
 export function RangeCalendar(props: RangeCalendarProps) {
   const { today, formatDay } = useFormat();
   const holidays = useHolidays();
-  const [month, setMonth] = useState((props.selection?.startDate ?? today).slice(0, 7));
+  const [month, setMonth] = useState(getMonthOfDay(props.selection?.startDate ?? today));
   const weeks = listWeeks(month);
   const monthHolidays = weeks.flat().filter((day) => holidays.has(day));
   return (
     <View className="rounded-card border border-border bg-surface px-1.5 pb-2 pt-1">
       <MonthSwitcher month={month} onChange={setMonth} />
-      <View aria-hidden className="flex-row pb-1">
-        {weeks[0]?.map((day) => (
-          <Text
-            key={day}
-            variant="small"
-            color="foreground-muted"
-            maxFontSizeMultiplier={1.3}
-            className="flex-1 text-center"
-          >
-            {formatDay(day, 'weekdayAbbreviation')}
-          </Text>
-        ))}
-      </View>
+      <WeekdayNames />
       {weeks.map((week) => (
         <View key={week[0]} className="flex-row">
           {week.map((day) => (
@@ -131,7 +130,7 @@ function DayCell({
           weight={isProminent ? 'bold' : 'medium'}
           color={isStart || isEnd ? 'on-primary' : restingColor}
         >
-          {Number(day.slice(8))}
+          {getDayOfMonth(day)}
         </Text>
         {!!holidayName && (
           <View

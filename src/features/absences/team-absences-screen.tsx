@@ -11,7 +11,7 @@ import { Screen } from '@/components/screen';
 import { SectionHeader } from '@/components/section-header';
 import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
-import { getLastDayOfMonth, listDays, type Day } from '@/lib/dates';
+import { getFirstDayOfMonth, getLastDayOfMonth, getMonthOfDay, listDays, type Day } from '@/lib/dates';
 import { useUsers } from '@/session/users';
 import { useColors } from '@/theme/theme-provider';
 
@@ -31,8 +31,8 @@ interface Timeline {
 
 export function TeamAbsencesScreen() {
   const { t } = useTranslation();
-  const [month, setMonth] = useState(useFormat().today.slice(0, 7));
-  const [firstDay, lastDay] = [`${month}-01`, getLastDayOfMonth(month)];
+  const [month, setMonth] = useState(getMonthOfDay(useFormat().today));
+  const [firstDay, lastDay] = [getFirstDayOfMonth(month), getLastDayOfMonth(month)];
   const query = useAbsencesBetween(firstDay, lastDay);
   const activeUsers = useUsers().data?.activeUsers;
   const days = listDays(firstDay, lastDay);

@@ -8,6 +8,7 @@ import { SectionHeader } from '@/components/section-header';
 import { useMonthBillingSummary } from '@/features/quotas/queries';
 import { useStatementsToLock } from '@/features/statements/queries';
 import { useFormat } from '@/i18n/use-format';
+import { getMonthOfDay } from '@/lib/dates';
 import { useAccount } from '@/session/session-context';
 import { useUserName } from '@/session/users';
 
@@ -66,7 +67,7 @@ function MonthBillingCard() {
       title={t('dashboard.billableIn', { month: formatDay(today, 'monthName') })}
       minutes={summary.billableMinutes}
       targetMinutes={summary.approvedMinutes}
-      onPress={() => navigate('StatementOverview', { month: today.slice(0, 7) })}
+      onPress={() => navigate('StatementOverview', { month: getMonthOfDay(today) })}
     />
   );
 }

@@ -79,10 +79,7 @@ export function useSignatures(docId: string): EntrySignatures {
 }
 
 /** All versions of an entry, oldest first. */
-export async function listVersions(
-  source: Queryable,
-  originalId: string,
-): Promise<Cached<'documentation'>[]> {
+async function listVersions(source: Queryable, originalId: string): Promise<Cached<'documentation'>[]> {
   const versions = await listRecords(source, 'documentation', { ids: [originalId] });
   for (const version of versions) {
     const [correction] = await listRecords(source, 'documentation', { parentId: version.id });

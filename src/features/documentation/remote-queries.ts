@@ -20,7 +20,7 @@ export function useIsUnassignedClient(clientId: string | undefined): boolean {
 }
 
 /** Stores each page as it arrives, then removes what the server no longer has. */
-export async function downloadHistory({ api, database }: Session, clientId: string): Promise<null> {
+async function downloadHistory({ api, database }: Session, clientId: string): Promise<null> {
   const cachedRows = await database.query<{ id: string }>(
     'SELECT id FROM server_records WHERE entity IN (?, ?) AND client_id = ?',
     [...historyEntities, clientId],

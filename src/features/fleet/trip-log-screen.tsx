@@ -18,6 +18,7 @@ import { useAction } from '@/components/use-action';
 import { MonthPicker } from '@/features/statements/month-picker';
 import { joinParts } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
+import { getMonthOfDay } from '@/lib/dates';
 import { useRecord } from '@/session/queries';
 import { useSession } from '@/session/session-context';
 
@@ -28,7 +29,7 @@ import { getVehicleName } from './vehicle-text';
 export function TripLogScreen({ route }: RouteProps<'TripLog'>) {
   const { t } = useTranslation();
   const session = useSession();
-  const [month, setMonth] = useState(useFormat().today.slice(0, 7));
+  const [month, setMonth] = useState(getMonthOfDay(useFormat().today));
   const query = useTripLog(route.params.vehicleId, month);
   const tripLog = query.data?.trips.length ? query.data : undefined;
   const share = useAction((sharedLog: TripLog) => shareTripLog(session, sharedLog));

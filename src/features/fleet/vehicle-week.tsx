@@ -1,13 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { IconButton } from '@/components/button';
 import { Card, ListGroup } from '@/components/card';
 import { joinClasses } from '@/components/class-names';
+import { PeriodStepper } from '@/components/period-stepper';
 import { SectionHeader } from '@/components/section-header';
 import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
-import { addDays, doRangesOverlap, getDayRange, getWeekStart, listDays, type Day } from '@/lib/dates';
+import {
+  addDays,
+  doRangesOverlap,
+  getDayOfMonth,
+  getDayRange,
+  getWeekStart,
+  listDays,
+  type Day,
+} from '@/lib/dates';
 import { useRecords } from '@/session/queries';
 import { useAccount } from '@/session/session-context';
 
@@ -40,23 +48,13 @@ export function VehicleWeek({ vehicleId, selectedDay, onSelectDay }: VehicleWeek
   return (
     <>
       <Card className="gap-1">
-        <View className="-mx-2 -mt-2 flex-row items-center">
-          <IconButton
-            variant="ghost"
-            icon="chevron-back"
-            label={t('fleet.vehicle.previousWeek')}
-            onPress={() => onSelectDay(addDays(selectedDay, -7))}
-          />
-          <Text aria-live="polite" weight="heavy" className="flex-1 text-center">
-            {format.formatDayRange(firstDay, lastDay)}
-          </Text>
-          <IconButton
-            variant="ghost"
-            icon="chevron-forward"
-            label={t('fleet.vehicle.nextWeek')}
-            onPress={() => onSelectDay(addDays(selectedDay, 7))}
-          />
-        </View>
+        <PeriodStepper
+          title={format.formatDayRange(firstDay, lastDay)}
+          previousLabel={t('fleet.vehicle.previousWeek')}
+          nextLabel={t('fleet.vehicle.nextWeek')}
+          onStep={(direction) => onSelectDay(addDays(selectedDay, direction * 7))}
+          className="-mx-2 -mt-2"
+        />
         <View className="-mx-2">
           {listDays(firstDay, lastDay).map((day) => (
             <Pressable
@@ -77,7 +75,7 @@ export function VehicleWeek({ vehicleId, selectedDay, onSelectDay }: VehicleWeek
                 maxFontSizeMultiplier={1.2}
                 className="w-16"
               >
-                {format.formatDay(day, 'weekdayAbbreviation')} {Number(day.slice(8))}
+                {format.formatDay(day, 'weekdayAbbreviation')} {getDayOfMonth(day)}
               </Text>
               <View className="flex-1">
                 <Timeline scale={getDayScale(day, bookings, timeZone)} bookings={bookings} />

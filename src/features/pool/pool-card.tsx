@@ -12,7 +12,7 @@ import { getAssignmentKindLabel } from '@/features/calendar/assignment-kind';
 import { useClientLookup } from '@/features/clients/queries';
 import { joinParts } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
-import { getDay, type Day } from '@/lib/dates';
+import { getDay, getDayOfMonth, getMonthOfDay, type Day } from '@/lib/dates';
 import { useAccount } from '@/session/session-context';
 
 export function getPlace({ postcode, town }: Pick<Assignment, 'postcode' | 'town'>): string {
@@ -72,7 +72,7 @@ export function PoolCard({ assignment, note, status, buttons, isStatic }: PoolCa
 
 function DayTile({ day }: { day: Day }) {
   const { today, formatDay } = useFormat();
-  const isOtherMonth = day.slice(0, 7) !== today.slice(0, 7);
+  const isOtherMonth = getMonthOfDay(day) !== getMonthOfDay(today);
   const textProps = { color: 'primary', maxFontSizeMultiplier: 1.3 } as const;
   return (
     <View className="min-h-[52px] min-w-[52px] items-center justify-center rounded-control bg-primary-soft px-1 py-1.5">
@@ -80,7 +80,7 @@ function DayTile({ day }: { day: Day }) {
         {formatDay(day, 'weekdayAbbreviation')}
       </Text>
       <Text variant="heading" {...textProps}>
-        {Number(day.slice(8))}
+        {getDayOfMonth(day)}
       </Text>
       {isOtherMonth && (
         <Text variant="overline" {...textProps}>

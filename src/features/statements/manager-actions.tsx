@@ -7,14 +7,14 @@ import { useConfirm } from '@/components/confirm';
 import { useToast } from '@/components/toast';
 import { useAction } from '@/components/use-action';
 import { useFormat } from '@/i18n/use-format';
-import type { Month } from '@/lib/dates';
+import { getMonthOfDay, type Month } from '@/lib/dates';
 import { useIsOnline, useSession } from '@/session/session-context';
 import { useUserName } from '@/session/users';
 
 import { lockStatement, lockSubmittedStatements, type StatementKey } from './mutations';
 
 export function useHasMonthEnded(month: Month): boolean {
-  return month < useFormat().today.slice(0, 7);
+  return month < getMonthOfDay(useFormat().today);
 }
 
 /** Says why Lock is disabled. */

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/button';
 import { SelectSheet } from '@/components/select-field';
 import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
-import { addDays, addMonths, type Month } from '@/lib/dates';
+import { addDays, addMonths, getMonthOfDay, type Month } from '@/lib/dates';
 
 const LISTED_MONTH_COUNT = 36;
 
@@ -15,7 +15,7 @@ export function MonthPicker({ month, onChange }: { month: Month; onChange(month:
   const { today, formatMonth } = useFormat();
   const [isListOpen, setIsListOpen] = useState(false);
   // Time can be booked up to tomorrow.
-  const lastMonth = addDays(today, 1).slice(0, 7);
+  const lastMonth = getMonthOfDay(addDays(today, 1));
   return (
     <View className="flex-row items-center gap-2">
       <IconButton

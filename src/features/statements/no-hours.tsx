@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/empty-state';
 import { useFormat } from '@/i18n/use-format';
-import { getInstant, type Month } from '@/lib/dates';
+import { getFirstDayOfMonth, getInstant, type Month } from '@/lib/dates';
 import { useAccount } from '@/session/session-context';
 
 /** A statement's empty state. Its action opens the time form on a day of `month`. */
@@ -15,7 +15,7 @@ export function NoHours({ month, canAddTime }: { month: Month; canAddTime: boole
 
   function addTime() {
     const [start, end] = ['09:00', '10:00'].map((time) =>
-      getInstant(`${month}-01`, time, timeZone).toISOString(),
+      getInstant(getFirstDayOfMonth(month), time, timeZone).toISOString(),
     );
     navigate('TimeEntryEditor', isCurrentMonth ? undefined : { start, end });
   }

@@ -6,7 +6,7 @@ import { Screen } from '@/components/screen';
 import type { RouteProps } from '@/components/screen-definitions';
 import { SegmentedControl } from '@/components/segmented-control';
 import { useFormat } from '@/i18n/use-format';
-import { addMonths } from '@/lib/dates';
+import { addMonths, getMonthOfDay } from '@/lib/dates';
 
 import { ExportSheet } from './export-sheet';
 import { getArchiveExport, listEntryExports } from './exports';
@@ -24,7 +24,7 @@ type Tab = (typeof tabs)[number];
 export function OverviewScreen({ route }: RouteProps<'StatementOverview'>) {
   const { t } = useTranslation();
   const { today, formatMonth } = useFormat();
-  const [month, setMonth] = useState(route.params?.month ?? addMonths(today.slice(0, 7), -1));
+  const [month, setMonth] = useState(route.params?.month ?? addMonths(getMonthOfDay(today), -1));
   const [tab, setTab] = useState<Tab>('staff');
   const [isExporting, setIsExporting] = useState(false);
   const overviewQuery = useStatementOverview(month);

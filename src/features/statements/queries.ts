@@ -2,7 +2,15 @@ import type { MonthStatement, TimeEntry } from '@/api/schema';
 import type { Queryable } from '@/database/database';
 import { countRecords, listRecords, type RecordFilter } from '@/database/read-records';
 import { useFormat } from '@/i18n/use-format';
-import { addMonths, getDayRange, getLastDayOfMonth, getMonth, type Month } from '@/lib/dates';
+import {
+  addMonths,
+  getDayRange,
+  getFirstDayOfMonth,
+  getLastDayOfMonth,
+  getMonth,
+  getMonthOfDay,
+  type Month,
+} from '@/lib/dates';
 import { useCacheQuery, useRecords } from '@/session/queries';
 import { useAccount } from '@/session/session-context';
 import { listUnsentRecords } from '@/sync/outbox-items';
@@ -12,7 +20,7 @@ function getStatementFilter(month: Month): RecordFilter {
 }
 
 export function getEntryFilter(userId: string, month: Month, timeZone: string): RecordFilter {
-  const { start, end } = getDayRange(`${month}-01`, getLastDayOfMonth(month), timeZone);
+  const { start, end } = getDayRange(getFirstDayOfMonth(month), getLastDayOfMonth(month), timeZone);
   return { userId, startsFrom: start, startsBefore: end };
 }
 
@@ -31,14 +39,10 @@ export function useStatement(userId: string, month: Month) {
   });
 }
 
-export function useOwnStatement(month: Month) {
-  return useStatement(useAccount().user.id, month);
-}
-
 /** The months that the user has to submit, oldest first: reopened ones, and the previous one if it has entries. */
 export function useDueStatements() {
   const { user, timeZone } = useAccount();
-  const previousMonth = addMonths(useFormat().today.slice(0, 7), -1);
+  const previousMonth = addMonths(getMonthOfDay(useFormat().today), -1);
   return useCacheQuery({
     key: ['dueStatements', previousMonth],
     topics: ['month_statement', 'time_entry'],
@@ -58,7 +62,7 @@ export function useDueStatements() {
 /** For a manager: the submitted statements of months that have ended, oldest first. */
 export function useStatementsToLock() {
   const { isManager } = useAccount();
-  const currentMonth = useFormat().today.slice(0, 7);
+  const currentMonth = getMonthOfDay(useFormat().today);
   return useCacheQuery({
     key: ['statementsToLock', currentMonth, isManager],
     topics: ['month_statement'],

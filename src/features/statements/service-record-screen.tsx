@@ -13,6 +13,7 @@ import { Text } from '@/components/text';
 import { PdfViewer } from '@/features/files/pdf-viewer';
 import { formatDuration } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
+import { getMonthOfDay } from '@/lib/dates';
 import { useAccount } from '@/session/session-context';
 
 import { ExportSheet } from './export-sheet';
@@ -25,7 +26,7 @@ export function ServiceRecordScreen({ route: { params } }: RouteProps<'ServiceRe
   const { t } = useTranslation();
   const { isManager } = useAccount();
   const { today } = useFormat();
-  const [month, setMonth] = useState(params.month ?? today.slice(0, 7));
+  const [month, setMonth] = useState(params.month ?? getMonthOfDay(today));
   const [isExporting, setIsExporting] = useState(false);
   const query = useServiceRecord(params.clientId, month);
   const { data } = query;

@@ -7,6 +7,7 @@ import { QueryFallback } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import type { RouteProps } from '@/components/screen-definitions';
 import { useFormat } from '@/i18n/use-format';
+import { getMonthOfDay } from '@/lib/dates';
 import { useRecords } from '@/session/queries';
 import { useAccount } from '@/session/session-context';
 import { useUserName } from '@/session/users';
@@ -38,7 +39,7 @@ export function StatementScreen({ route: { params } }: RouteProps<'Statement'>) 
   }
   const userId = params?.userId ?? user.id;
   const dueMonth = userId === user.id ? dueQuery.data[0]?.month : undefined;
-  const month = params?.month ?? dueMonth ?? today.slice(0, 7);
+  const month = params?.month ?? dueMonth ?? getMonthOfDay(today);
   return <Statement key={`${userId} ${params?.month}`} userId={userId} month={month} />;
 }
 

@@ -10,7 +10,7 @@ import { useDueStatements } from '@/features/statements/queries';
 import { useRunningTimer, useUndocumentedEntries } from '@/features/time/queries';
 import { useOpenDocumentation } from '@/features/time/use-timer-actions';
 import { useFormat } from '@/i18n/use-format';
-import { addMonths } from '@/lib/dates';
+import { addMonths, getFirstDayOfMonth, getMonthOfDay } from '@/lib/dates';
 
 import { useContactGaps } from '../queries';
 import type { AttentionItem, ItemsByKind } from './kinds';
@@ -23,8 +23,8 @@ export function useCaseworkItems(unbookedItems: AgendaItem[]): ItemsByKind {
   const getClient = useClientLookup();
   const openDocumentation = useOpenDocumentation();
   const timer = useRunningTimer().data;
-  const previousMonth = addMonths(today.slice(0, 7), -1);
-  const undocumentedEntries = useUndocumentedEntries(`${previousMonth}-01`, today).data ?? [];
+  const previousMonth = addMonths(getMonthOfDay(today), -1);
+  const undocumentedEntries = useUndocumentedEntries(getFirstDayOfMonth(previousMonth), today).data ?? [];
 
   /** Nothing can be done for a client that the user has lost, so there is no item then. */
   function buildClientItem(

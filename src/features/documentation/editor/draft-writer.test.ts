@@ -22,7 +22,7 @@ async function openWriter(session: TestSession, target: EditorTarget = { id: ent
   return createDraftWriter(session, (await readEditorStart(session, target))!);
 }
 
-async function arrangeWriter(records: RecordSet = {}) {
+async function createTestWriter(records: RecordSet = {}) {
   const session = await createTestSession({ records: { documentation: [entry], ...records } });
   return { session, writer: await openWriter(session) };
 }
@@ -48,7 +48,7 @@ describe('createDraftWriter', () => {
   });
 
   it('merges ten saves into one request', async () => {
-    const { session, writer } = await arrangeWriter();
+    const { session, writer } = await createTestWriter();
 
     for (let count = 1; count <= 10; count++) {
       writer.changeDraft({ bodyHtml: `<p>${count}</p>` });
@@ -65,7 +65,7 @@ describe('createDraftWriter', () => {
       buildSignature(entry),
       buildSignature(entry, { signatureScope: 'content' }),
     ];
-    const { session, writer } = await arrangeWriter({ signature: [attendance, content] });
+    const { session, writer } = await createTestWriter({ signature: [attendance, content] });
 
     writer.changeDraft({ bodyHtml: '<p>Neuer Text</p>' });
     await writer.saveDraft();
@@ -77,7 +77,7 @@ describe('createDraftWriter', () => {
   });
 
   it('sends no text with an attendance signature', async () => {
-    const { session, writer } = await arrangeWriter();
+    const { session, writer } = await createTestWriter();
 
     await writer.saveDraft({ signature: buildSignature(entry) });
 
@@ -85,7 +85,7 @@ describe('createDraftWriter', () => {
   });
 
   it('keeps the text of the second phone that edits one revision', async () => {
-    const { session, writer } = await arrangeWriter();
+    const { session, writer } = await createTestWriter();
     serveDraft(session, { ...entry, revision: 4 });
     writer.changeDraft({ bodyHtml: '<p>Zweites Telefon</p>' });
     await writer.saveDraft();
@@ -99,7 +99,7 @@ describe('createDraftWriter', () => {
   });
 
   it('continues to save after it has replaced a rejected change', async () => {
-    const { session, writer } = await arrangeWriter();
+    const { session, writer } = await createTestWriter();
     const getStored = serveDraft(session, { ...entry, revision: 4 });
     await storeTestRecords(session, { documentation: [getStored()] });
     for (const [index, replacesRejected] of [false, true, false].entries()) {
@@ -114,7 +114,7 @@ describe('createDraftWriter', () => {
 
 describe('deleteDraft', () => {
   it('drops the unsent changes and signatures, also when the editor closes afterwards', async () => {
-    const { session, writer } = await arrangeWriter();
+    const { session, writer } = await createTestWriter();
     await writer.saveDraft({ signature: buildSignature(entry) });
     writer.changeDraft({ participants: 'Mia' });
 
@@ -128,7 +128,7 @@ describe('deleteDraft', () => {
 
 describe('moveDraftToCorrection', () => {
   it('replaces the unsent change with a correction that has its text', async () => {
-    const { session, writer } = await arrangeWriter();
+    const { session, writer } = await createTestWriter();
     writer.changeDraft({ bodyHtml: '<p>Nachtrag</p>' });
     await writer.saveDraft();
 
@@ -142,7 +142,7 @@ describe('moveDraftToCorrection', () => {
 
 describe('finaliseDraft', () => {
   it('sends the pending change first and names the revision that results', async () => {
-    const { session, writer } = await arrangeWriter();
+    const { session, writer } = await createTestWriter();
     const getStored = serveDraft(session, entry);
     session.device.network.respond('POST /documentation/', () =>
       createJsonResponse({ ...getStored(), status: 'final' }),
@@ -171,7 +171,7 @@ describe('finaliseDraft', () => {
   });
 
   it('keeps the draft pending without a connection', async () => {
-    const { session, writer } = await arrangeWriter();
+    const { session, writer } = await createTestWriter();
     writer.changeDraft({ participants: 'Mia' });
     await writer.saveDraft();
 

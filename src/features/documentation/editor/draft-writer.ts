@@ -118,5 +118,3 @@ export function createDraftWriter(session: Session, start: EditorStart) {
 
   return { store, changeDraft, saveDraft, flushChanges, discardChanges };
 }
-
-export type DraftWriter = ReturnType<typeof createDraftWriter>;

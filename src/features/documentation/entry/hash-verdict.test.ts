@@ -4,7 +4,7 @@ import { createTestSession } from '@/testing/test-session';
 import cases from '../../../../server/testdata/rules/content-hash.json';
 import { verifyContentHash } from './hash-verdict';
 
-async function arrangeFinalEntry({ bodyHtml, occurredAt, expected, signatures }: (typeof cases)[number]) {
+async function createFinalEntry({ bodyHtml, occurredAt, expected, signatures }: (typeof cases)[number]) {
   const signatureIds = signatures.map(({ id }) => id);
   const entry = buildDocumentation({
     status: 'final',
@@ -21,7 +21,7 @@ async function arrangeFinalEntry({ bodyHtml, occurredAt, expected, signatures }:
 
 describe('verifyContentHash', () => {
   it.each(cases)("computes the server's hash for $name", async (testCase) => {
-    const { entry, session } = await arrangeFinalEntry(testCase);
+    const { entry, session } = await createFinalEntry(testCase);
 
     expect(await verifyContentHash(session, entry)).toBe('unchanged');
   });
@@ -31,7 +31,7 @@ describe('verifyContentHash', () => {
     ['unchecked', 'confidential text', { bodyHtml: undefined }],
     ['unchecked', 'a signature that has not arrived', { signatureIds: ['missing'] }],
   ])('answers %s for %s', async (expectedVerdict, _name, change) => {
-    const { entry, session } = await arrangeFinalEntry(cases[0]!);
+    const { entry, session } = await createFinalEntry(cases[0]!);
 
     expect(await verifyContentHash(session, { ...entry, ...change })).toBe(expectedVerdict);
   });

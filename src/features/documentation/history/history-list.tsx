@@ -11,7 +11,7 @@ import { SectionHeader } from '@/components/section-header';
 import { getErrorText } from '@/i18n/error-text';
 import type { Format } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
-import { addDays, getDay, getWeekStart } from '@/lib/dates';
+import { addDays, getDay, getMonthOfDay, getWeekStart } from '@/lib/dates';
 import { useAccount } from '@/session/session-context';
 
 import { useHistoryDownload } from '../remote-queries';
@@ -29,7 +29,7 @@ function groupByPeriod(rows: HistoryRow[], timeZone: string, format: Format, t: 
     const day = getDay(row.start, timeZone);
     const week =
       day >= nextWeekStart ? 'later' : day >= weekStart ? 'thisWeek' : day >= lastWeekStart && 'lastWeek';
-    const key = week || day.slice(0, 7);
+    const key = week || getMonthOfDay(day);
     if (groups.at(-1)?.key !== key) {
       groups.push({
         key,

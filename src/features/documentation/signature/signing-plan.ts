@@ -19,7 +19,7 @@ export interface SigningPlan {
 }
 
 /** Makes the signed times the booked times. */
-export async function planSigning(session: Session, draft: Draft): Promise<SigningPlan> {
+async function planSigning(session: Session, draft: Draft): Promise<SigningPlan> {
   const timeEntries = draft.supersedesId ? [] : await listLinkedTimeEntries(session, draft);
   const timer = timeEntries.find((timeEntry) => !timeEntry.end);
   const stopped = timer && (await planTimerStop(session, timer));
