@@ -10,7 +10,7 @@ import { joinParts } from '@/i18n/format';
 import { useUserName } from '@/session/users';
 
 import { countWorkingDays } from './balance';
-import { kindLooks, statusTones } from './looks';
+import { kindStyles, statusTones } from './styles';
 import { useWorkCalendar } from './queries';
 import { useAbsenceTexts } from './use-absence-texts';
 
@@ -36,7 +36,7 @@ export function AbsenceRow({ absence, showsUser }: { absence: Cached<'absence'>;
       subtitle={
         showsUser ? joinParts(kindLabel, formatDates(absence)) : joinParts(formatDates(absence), dayCountText)
       }
-      leading={showsUser ? <Avatar name={userName} /> : <IconTile {...kindLooks[absence.kind]} />}
+      leading={showsUser ? <Avatar name={userName} /> : <IconTile {...kindStyles[absence.kind]} />}
       trailing={<AbsenceStatusPill absence={absence} />}
       onPress={() => navigate('Absence', { id: absence.id })}
     />

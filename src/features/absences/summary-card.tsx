@@ -12,7 +12,7 @@ import { AbsenceStatusPill } from './absence-row';
 import { AssignmentsBanner } from './affected-assignments';
 import { countWorkingDays, listChargedHalfDays } from './balance';
 import { BalanceEffect } from './balance-effect';
-import { kindLooks } from './looks';
+import { kindStyles } from './styles';
 import { useAssessedRequests, useUserAbsences, useWorkCalendar } from './queries';
 import { RequestImpact } from './request-impact';
 import { useAbsenceTexts } from './use-absence-texts';
@@ -32,7 +32,7 @@ export function SummaryCard({ absence, canDecide }: { absence: Cached<'absence'>
   return (
     <Card className="gap-2.5">
       <View className="flex-row items-center justify-between gap-3">
-        <IconTile {...kindLooks[absence.kind]} size={48} />
+        <IconTile {...kindStyles[absence.kind]} size={48} />
         <AbsenceStatusPill absence={absence} />
       </View>
       <View>

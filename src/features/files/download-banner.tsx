@@ -23,7 +23,7 @@ export function DownloadBanner({ files }: { files: ListedFile[] }) {
       const storedNames = new Set(await session.files.list());
       return documents.filter((file) => !storedNames.has(file.id));
     },
-    // It looks again on return from the viewer, which also stores a file.
+    // It checks again on return from the viewer, which also stores a file.
     enabled: useIsFocused(),
   });
   const download = useAction(async () => {

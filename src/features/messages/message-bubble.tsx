@@ -19,7 +19,7 @@ import { discardMessage } from './mutations';
 import type { ThreadMessage } from './read-messages';
 import { countReaders } from './receipts';
 
-const looks = {
+const bubbleStyles = {
   received: {
     className: 'rounded-bl-md border-border bg-surface',
     textColor: 'foreground',
@@ -57,7 +57,7 @@ interface MessageBubbleProps {
 export function MessageBubble({ message, deliveryText, senderName }: MessageBubbleProps) {
   const { formatTime } = useFormat();
   const isOwn = deliveryText !== undefined;
-  const look = looks[message.rejection ? 'rejected' : isOwn ? 'own' : 'received'];
+  const bubbleStyle = bubbleStyles[message.rejection ? 'rejected' : isOwn ? 'own' : 'received'];
   const hasFiles = message.fileIds.length > 0;
   return (
     <View className={isOwn ? 'items-end' : 'items-start'}>
@@ -65,7 +65,7 @@ export function MessageBubble({ message, deliveryText, senderName }: MessageBubb
         className={joinClasses(
           'gap-0.5 rounded-[18px] border px-3 pb-1.5 pt-2',
           hasFiles ? 'w-[90%]' : 'max-w-[82%]',
-          look.className,
+          bubbleStyle.className,
         )}
       >
         {!!senderName && (
@@ -81,11 +81,11 @@ export function MessageBubble({ message, deliveryText, senderName }: MessageBubb
           </View>
         )}
         {!!message.text && (
-          <Text color={look.textColor} selectable>
+          <Text color={bubbleStyle.textColor} selectable>
             {message.text}
           </Text>
         )}
-        <Text variant="small" color={look.statusColor} isTabular className="self-end">
+        <Text variant="small" color={bubbleStyle.statusColor} isTabular className="self-end">
           {joinParts(formatTime(message.sentAt), deliveryText)}
         </Text>
       </View>
