@@ -16,7 +16,8 @@ CREATE TABLE sync_commits (
 );
 
 -- One row per record and channel. A channel is 'organisation', 'coordinators', 'managers',
--- 'platform', or the id of a user, client or thread. Channels decide which records a phone caches.
+-- 'platform', the id of a user or client, or 'thread <id>'. The prefix is needed because users
+-- choose a thread's id. Channels decide which records a phone caches.
 -- They grant nothing: the readable_* views decide access.
 CREATE TABLE feed_entries (
     record_id       uuid NOT NULL,

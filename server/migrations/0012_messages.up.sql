@@ -8,7 +8,7 @@ CREATE TABLE threads (
     -- The time of creation until the first message.
     last_message_at timestamptz NOT NULL DEFAULT now(),
     revision        integer NOT NULL DEFAULT 1,
-    feed_channels   text[] NOT NULL GENERATED ALWAYS AS (ARRAY[id::text]) STORED,
+    feed_channels   text[] NOT NULL GENERATED ALWAYS AS (ARRAY['thread ' || id::text]) STORED,
     UNIQUE (org_id, id)
 );
 CREATE TRIGGER publish AFTER INSERT OR UPDATE ON threads
@@ -47,7 +47,7 @@ CREATE TABLE messages (
     text          text NOT NULL,
     file_ids      uuid[] NOT NULL DEFAULT '{}',
     sent_at       timestamptz NOT NULL,
-    feed_channels text[] NOT NULL GENERATED ALWAYS AS (ARRAY[thread_id::text]) STORED,
+    feed_channels text[] NOT NULL GENERATED ALWAYS AS (ARRAY['thread ' || thread_id::text]) STORED,
     UNIQUE (org_id, id),
     FOREIGN KEY (org_id, thread_id) REFERENCES threads (org_id, id),
     FOREIGN KEY (org_id, sender_id) REFERENCES users (org_id, id)

@@ -16,7 +16,7 @@ CREATE TABLE files (
     created_at         timestamptz NOT NULL,
     feed_channels      text[] NOT NULL GENERATED ALWAYS AS (
         CASE WHEN client_id IS NOT NULL THEN ARRAY[client_id::text, 'platform']
-             WHEN thread_id IS NOT NULL THEN ARRAY[thread_id::text]
+             WHEN thread_id IS NOT NULL THEN ARRAY['thread ' || thread_id::text]
              ELSE ARRAY[uploaded_by::text, 'coordinators'] END
     ) STORED,
     FOREIGN KEY (org_id, client_id) REFERENCES clients (org_id, id),

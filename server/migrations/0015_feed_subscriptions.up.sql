@@ -11,4 +11,4 @@ UNION ALL
 SELECT user_id, org_id, client_id::text COLLATE "C", max(granted_version)
 FROM client_access GROUP BY user_id, org_id, client_id
 UNION ALL
-SELECT user_id, org_id, thread_id::text COLLATE "C", granted_version FROM thread_members;
+SELECT user_id, org_id, ('thread ' || thread_id::text) COLLATE "C", granted_version FROM thread_members;

@@ -89,6 +89,20 @@ func TestPull_SendsChangeMadeBetweenPages(t *testing.T) {
 	assert.Contains(t, apitest.ListSynced[api.Client](coordinator.Pull(firstPage.Cursor), api.EntityClient), renamed)
 }
 
+func TestPull_ThreadWithAClientsIDRevealsNothingOfTheClient(t *testing.T) {
+	t.Parallel()
+	org := apitest.NewOrganisation(t)
+	author, colleague := org.CreateUser(api.RoleCaseworker), org.CreateUser(api.RoleCaseworker)
+	client := org.CreateClient(author)
+	author.CreateDocumentation(apitest.NewDocumentationInput(client.ID))
+
+	colleague.Put("/threads/"+client.ID.String(), api.ThreadInput{
+		MemberIds: []uuid.UUID{author.ID, colleague.ID}, Title: new("Nord"),
+	}).RequireSuccess()
+
+	assert.Empty(t, colleague.Pull("").Removals)
+}
+
 func TestPull_HidesEmploymentFromColleagues(t *testing.T) {
 	t.Parallel()
 	org := apitest.NewOrganisation(t)
