@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDays, addMonths } from '@/lib/dates';
+import { addDays, addMonths, getMonthOfDay } from '@/lib/dates';
 
+import { openAbsences } from './support/absences';
 import {
   expect,
   getTimestamp,
@@ -11,7 +12,6 @@ import {
   type TestOrganisation,
   type TestUser,
 } from './support/fixtures';
-import type { Phone } from './support/phone';
 
 async function planVisit(organisation: TestOrganisation, user: TestUser, day: string) {
   const client = await organisation.createClient([user]);
@@ -24,18 +24,13 @@ async function planVisit(organisation: TestOrganisation, user: TestUser, day: st
   await (await user.getApi()).PUT('/assignments/{id}', { ...withId(randomUUID()), body });
 }
 
-async function openAbsences(phone: Phone) {
-  await phone.tapTab('More');
-  await phone.tap(/^Absences/);
-}
-
 test('acceptance check 7: an approved vacation moves its assignment to the pool', async ({
   organisation,
   openPhone,
 }) => {
   const caseworker = await organisation.createUser();
   const coordinator = await organisation.createUser('coordinator', { displayName: 'Marek Hoffmann' });
-  await planVisit(organisation, caseworker, `${addMonths(getToday().slice(0, 7), 1)}-16`);
+  await planVisit(organisation, caseworker, `${addMonths(getMonthOfDay(getToday()), 1)}-16`);
   const [caseworkerPhone, coordinatorPhone] = await Promise.all([
     openPhone(caseworker),
     openPhone(coordinator),

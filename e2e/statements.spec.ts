@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Client } from '@/api/schema';
-import { addMonths } from '@/lib/dates';
+import { addMonths, getMonthOfDay } from '@/lib/dates';
 
 import { getLatestMarch } from '../dev/seed/statements';
 import { expect, getTimestamp, getToday, test, withId, type TestUser } from './support/fixtures';
@@ -41,7 +41,7 @@ test('acceptance check 5: an entry in a locked March is rejected', async ({ orga
 });
 
 test('a month is submitted, reopened, locked and exported', async ({ organisation, openPhone }) => {
-  const month = addMonths(getToday().slice(0, 7), -1);
+  const month = addMonths(getMonthOfDay(getToday()), -1);
   const [jana, sara] = await Promise.all([
     organisation.createUser(),
     organisation.createUser('manager', { displayName: 'Sara Ziegler' }),

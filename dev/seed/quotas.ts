@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ServiceQuotaInput } from '@/api/schema';
-import { addDays, addMonths, getLastDayOfMonth, type Day } from '@/lib/dates';
+import { addDays, addMonths, getLastDayOfMonth, getMonthOfDay, type Day } from '@/lib/dates';
 
 import { withId } from './api';
 import type { SeedContext } from './context';
@@ -43,7 +43,7 @@ function getTermsByClient({
 
 export async function seedQuotas(context: SeedContext): Promise<void> {
   const termsByClient = getTermsByClient(context);
-  const month = context.today.slice(0, 7);
+  const month = getMonthOfDay(context.today);
   for (const [index, [key, { town }]] of listClientDefinitions().entries()) {
     const body: ServiceQuotaInput = {
       clientId: context.clients[key].id,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { addMonths, getIsoWeekday, listDays, type Day, type Month } from '@/lib/dates';
+import { addMonths, getIsoWeekday, getMonthOfDay, listDays, type Day, type Month } from '@/lib/dates';
 
 import { withId } from './api';
 import type { SeedContext, SeedUser } from './context';
@@ -8,7 +8,7 @@ import type { SeedContext, SeedUser } from './context';
 /** The most recent March that has ended, since only such a month can be locked. */
 export function getLatestMarch(today: Day): Month {
   const march = `${today.slice(0, 4)}-03`;
-  return march < today.slice(0, 7) ? march : addMonths(march, -12);
+  return march < getMonthOfDay(today) ? march : addMonths(march, -12);
 }
 
 /** Gives Jana weekly visits in a March that lies before the planned visits. */
@@ -44,11 +44,11 @@ function submitMonth(user: SeedUser, month: Month) {
 export async function seedStatements(context: SeedContext): Promise<void> {
   const { jana, aylin, tobias, marek, sara } = context.users;
   const march = getLatestMarch(context.today);
-  const previousMonth = addMonths(context.today.slice(0, 7), -1);
+  const previousMonth = addMonths(getMonthOfDay(context.today), -1);
   const lockMonth = (month: Month) => sara.api.POST('/statements/lock', { body: { month } });
   await seedMarchEntries(context, march);
 
-  const visitMonths = new Set(context.visits.map((visit) => visit.day.slice(0, 7)));
+  const visitMonths = new Set(context.visits.map((visit) => getMonthOfDay(visit.day)));
   for (const month of [...visitMonths].filter((candidate) => candidate < previousMonth)) {
     await Promise.all(Object.values(context.users).map((user) => submitMonth(user, month)));
     await lockMonth(month);

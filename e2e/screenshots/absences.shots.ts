@@ -2,16 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { addDays, getWeekStart } from '@/lib/dates';
 
+import { openAbsences } from '../support/absences';
 import { getTimestamp, getToday, test, withId } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { captureScreen, getEmptyLogin, getSeedLogin } from '../support/screenshots';
 
 const dayLabelFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
-
-async function openAbsences(phone: Phone) {
-  await phone.tapTab('More');
-  await phone.tap(/^Absences/);
-}
 
 /** Moves the form's calendar forward until it shows `day`. */
 async function tapDay(phone: Phone, day: string) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDays, addMinutes, addMonths } from '@/lib/dates';
+import { addDays, addMinutes, addMonths, getMonthOfDay } from '@/lib/dates';
 
 import {
   expect,
@@ -74,7 +74,7 @@ async function createTeamBacklog(organisation: TestOrganisation): Promise<void> 
       const body = { kind, startDate: addDays(today, offset), endDate: addDays(today, offset + 4) };
       await api.PUT('/absences/{id}', { ...withId(randomUUID()), body });
     }
-    const path = { userId: colleague.id, month: addMonths(today.slice(0, 7), -1) };
+    const path = { userId: colleague.id, month: addMonths(getMonthOfDay(today), -1) };
     await api.POST('/statements/{userId}/{month}/submit', { params: { path } });
   }
 }

@@ -1,4 +1,4 @@
-import { addMinutes } from '@/lib/dates';
+import { addMinutes, getMonthOfDay } from '@/lib/dates';
 
 import { expect, getToday, test } from '../support/fixtures';
 import { captureScreen, getEmptyLogin, getSeedLogin } from '../support/screenshots';
@@ -82,7 +82,7 @@ test('time: forgotten timer', async ({ organisation, openPhone }) => {
 test('time: submitted month', async ({ organisation, openPhone }) => {
   const user = await organisation.createUser();
   await bookTime(user, await organisation.createClient([user]), getToday(), '06:00', '07:30');
-  const path = { userId: user.id, month: getToday().slice(0, 7) };
+  const path = { userId: user.id, month: getMonthOfDay(getToday()) };
   await (await user.getApi()).POST('/statements/{userId}/{month}/submit', { params: { path } });
   const phone = await openPhone(user);
   await phone.tapTab('Time');

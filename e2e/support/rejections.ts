@@ -1,9 +1,9 @@
-import { addMonths } from '@/lib/dates';
+import { addMonths, getMonthOfDay } from '@/lib/dates';
 
 import { expect, getToday, type TestUser } from './fixtures';
 import type { Phone } from './phone';
 
-export const lastMonth = addMonths(getToday().slice(0, 7), -1);
+export const lastMonth = addMonths(getMonthOfDay(getToday()), -1);
 
 /** Books an hour of last month offline, while that month is submitted from elsewhere. */
 export async function bookTimeIntoSubmittedMonth(phone: Phone, user: TestUser): Promise<void> {

@@ -6,7 +6,7 @@ import { listContactGaps } from './contact-gaps';
 
 const clientId = 'client';
 
-function buildContact(monthAndDay: string, fields: Partial<TimeEntry> = {}): TimeEntry {
+function buildDirectContact(monthAndDay: string, fields: Partial<TimeEntry> = {}): TimeEntry {
   return buildTimeEntry(`${monthAndDay} 09:00`, `${monthAndDay} 10:00`, { clientId, ...fields });
 }
 
@@ -17,20 +17,26 @@ async function listGapsOnJanuary25(entries: TimeEntry[]) {
 
 describe('listContactGaps', () => {
   it('reports the last contact after 21 days', async () => {
-    expect(await listGapsOnJanuary25([buildContact('01-02'), buildContact('01-04')])).toEqual([
+    expect(await listGapsOnJanuary25([buildDirectContact('01-02'), buildDirectContact('01-04')])).toEqual([
       { clientId, since: '2027-01-04' },
     ]);
   });
 
   it("accepts a colleague's contact 20 days ago", async () => {
     expect(
-      await listGapsOnJanuary25([buildContact('01-02'), buildContact('01-05', { userId: 'colleague' })]),
+      await listGapsOnJanuary25([
+        buildDirectContact('01-02'),
+        buildDirectContact('01-05', { userId: 'colleague' }),
+      ]),
     ).toEqual([]);
   });
 
   it('does not count a no-show as contact', async () => {
     expect(
-      await listGapsOnJanuary25([buildContact('01-02'), buildContact('01-20', { activity: 'no_show' })]),
+      await listGapsOnJanuary25([
+        buildDirectContact('01-02'),
+        buildDirectContact('01-20', { activity: 'no_show' }),
+      ]),
     ).toHaveLength(1);
   });
 
