@@ -10,12 +10,15 @@ const migrations = [
     data TEXT NOT NULL,
     UNIQUE (id, entity)
   );
-  CREATE INDEX records_by_start ON server_records (entity, start_at);
+  -- With end_at in an index, an overlap query skips the records that have ended without reading them.
+  CREATE INDEX records_by_start ON server_records (entity, start_at, end_at);
   CREATE INDEX records_by_client ON server_records (entity, client_id, start_at) WHERE client_id IS NOT NULL;
   CREATE INDEX records_by_user ON server_records (entity, user_id, start_at) WHERE user_id IS NOT NULL;
   CREATE INDEX records_by_thread ON server_records (entity, thread_id, start_at) WHERE thread_id IS NOT NULL;
   CREATE INDEX records_by_parent ON server_records (entity, parent_id, start_at) WHERE parent_id IS NOT NULL;
-  CREATE INDEX records_by_status ON server_records (entity, status, start_at) WHERE status IS NOT NULL;
+  CREATE INDEX records_by_status ON server_records (entity, status, start_at, end_at) WHERE status IS NOT NULL;
+  CREATE INDEX concerns_by_start ON server_records (entity, start_at)
+    WHERE entity = 'documentation' AND data ->> 'childProtectionConcern';
   CREATE INDEX messages_by_sequence ON server_records (thread_id, json_extract(data, '$.sequence'), user_id)
     WHERE entity = 'message';
   CREATE INDEX bookings_by_end ON server_records (entity, status, end_at) WHERE entity = 'vehicle_booking';

@@ -10,7 +10,7 @@ export type Cached<E extends Entity> = RecordByEntity[E] & { isPending?: true };
 /** Filters by the fields that entities.ts indexes. An undefined property does not filter. */
 export interface RecordFilter {
   ids?: string[];
-  clientId?: string;
+  clientId?: string | string[];
   userId?: string;
   threadId?: string;
   parentId?: string | string[];
@@ -26,7 +26,11 @@ export interface RecordFilter {
   limit?: number;
 }
 
-function buildConditions(entity: Entity, filter: RecordFilter): { sql: string; parameters: SqlValue[] } {
+/** The WHERE clause for `filter` on the `records` view. */
+export function buildConditions(
+  entity: Entity,
+  filter: RecordFilter,
+): { sql: string; parameters: SqlValue[] } {
   // With ids given, the unary plus keeps SQLite on the id index instead of scanning the entity.
   const conditions = [filter.ids ? '+entity = ?' : 'entity = ?'];
   const parameters: SqlValue[] = [entity];
@@ -77,8 +81,10 @@ export async function listRecords<E extends Entity>(
 ): Promise<Cached<E>[]> {
   const { sql, parameters } = buildConditions(entity, filter);
   const direction = filter.order === 'descending' ? 'DESC' : 'ASC';
+  // With a list filter, SQLite would rather scan the whole entity in order than sort. The unary plus makes it sort.
+  const sortKey = Object.values(filter).some(Array.isArray) ? '+start_at' : 'start_at';
   const rows = await source.query<RecordRow>(
-    `SELECT data, is_pending, start_at FROM records WHERE ${sql} ORDER BY start_at ${direction} LIMIT ?`,
+    `SELECT data, is_pending, start_at FROM records WHERE ${sql} ORDER BY ${sortKey} ${direction} LIMIT ?`,
     [...parameters, filter.limit ?? -1],
   );
   return rows.map((row) => parseRecordRow<E>(row));

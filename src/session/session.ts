@@ -27,12 +27,16 @@ export interface SessionOptions {
   onSessionEnded(code: string): void;
 }
 
+/** SQLite's default of 2 MiB is smaller than the indexes, and each page that it reads again is decrypted again. */
+const PAGE_CACHE_KIB = 32 * 1024;
+
 /** Opens the user's data. Syncing starts with `session.sync.start()`. */
 export async function openSession(options: SessionOptions): Promise<Session> {
   const { device, apiUrl, userId } = options;
   const { connection, files } = await device.vault.open(userId, options.vaultKey);
   const database = createDatabase(connection);
   try {
+    await connection.execute(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
     await migrateDatabase(connection);
     await deleteOrphanedFiles(database, files, await files.list());
   } catch (error) {
