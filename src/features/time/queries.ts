@@ -2,7 +2,7 @@ import { addDays, getDayRange, type Day } from '@/lib/dates';
 import { useCacheQuery } from '@/session/queries';
 import { useAccount, useSession } from '@/session/session-context';
 
-import { addDocumentationIds, getRunningTimer, listOwnEntries } from './reads';
+import { addDocumentationIds, getRunningTimer, listOwnEntries, listUnlinkedVisits } from './reads';
 import { isUndocumented } from './rules/documentation-link';
 import { getWeek, summariseWeek } from './rules/week';
 
@@ -42,7 +42,7 @@ export function useUndocumentedEntries(firstDay: Day, lastDay: Day) {
     topics: ['time_entry', 'documentation'],
     async read() {
       const { start, end } = getDayRange(firstDay, lastDay, timeZone);
-      const unlinkedEntries = (await listOwnEntries(session, start, end)).filter(isUndocumented);
+      const unlinkedEntries = await listUnlinkedVisits(session, start, end);
       return (await addDocumentationIds(session, unlinkedEntries)).filter(isUndocumented);
     },
   });

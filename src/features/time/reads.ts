@@ -1,9 +1,9 @@
 import type { TimeEntry } from '@/api/schema';
-import { getRecord, listRecords, type Cached } from '@/database/read-records';
+import { getRecord, listRecords, parseRecordRow, type Cached, type RecordRow } from '@/database/read-records';
 import { addMinutes, type Instant } from '@/lib/dates';
 import type { Session } from '@/session/session';
 
-import { findDocumentationId } from './rules/documentation-link';
+import { findDocumentationId, type LinkCandidate } from './rules/documentation-link';
 import { isStopped } from './rules/duration';
 import type { RuleContext } from './rules/validation';
 
@@ -16,6 +16,17 @@ export async function getTimeZone({ database }: Session): Promise<string> {
   return organisation.timeZone;
 }
 
+/** The user's first versions that start in the half-open range. The indexed columns spare it parsing their texts. */
+async function listLinkCandidates(session: Session, start: Date, end: Date): Promise<LinkCandidate[]> {
+  const rows = await session.database.query<Omit<LinkCandidate, 'endedAt'> & { endedAt: string | null }>(
+    `SELECT id, client_id AS clientId, user_id AS authorId, start_at AS occurredAt, end_at AS endedAt FROM records
+     WHERE entity = 'documentation' AND user_id = ? AND start_at >= ? AND start_at < ? AND parent_id IS NULL
+     ORDER BY start_at`,
+    [session.userId, start.toISOString(), end.toISOString()],
+  );
+  return rows.map((row) => ({ ...row, endedAt: row.endedAt ?? undefined }));
+}
+
 /** Sets `docId` on entries whose link the server has not made yet. `entries` are the user's own, by start. */
 export async function addDocumentationIds<Entry extends TimeEntry>(
   session: Session,
@@ -25,11 +36,11 @@ export async function addDocumentationIds<Entry extends TimeEntry>(
   const [first, last] = [unlinkedEntries[0], unlinkedEntries.at(-1)];
   if (!first || !last) return entries;
   const now = session.device.getNow();
-  const documentation = await listRecords(session.database, 'documentation', {
-    userId: session.userId,
-    startsFrom: addMinutes(first.start, -LONGEST_DAY_MINUTES),
-    startsBefore: addMinutes(last.end ?? now, LONGEST_DAY_MINUTES),
-  });
+  const documentation = await listLinkCandidates(
+    session,
+    addMinutes(first.start, -LONGEST_DAY_MINUTES),
+    addMinutes(last.end ?? now, LONGEST_DAY_MINUTES),
+  );
   return entries.map((entry) => ({ ...entry, docId: findDocumentationId(entry, documentation, now) }));
 }
 
@@ -54,6 +65,22 @@ export function listOwnEntries(
     startsFrom: start,
     startsBefore: end,
   });
+}
+
+/** The user's direct contact that starts in the half-open range and that the server has not linked, by start. */
+export async function listUnlinkedVisits(
+  session: Session,
+  start: Date,
+  end: Date,
+): Promise<Cached<'time_entry'>[]> {
+  const rows = await session.database.query<RecordRow>(
+    `SELECT data, is_pending, start_at FROM records
+     WHERE entity = 'time_entry' AND user_id = ? AND start_at >= ? AND start_at < ?
+       AND parent_id IS NULL AND data ->> 'activity' = 'direct_contact'
+     ORDER BY start_at`,
+    [session.userId, start.toISOString(), end.toISOString()],
+  );
+  return rows.map((row) => parseRecordRow<'time_entry'>(row));
 }
 
 /** Reads what the rules need to judge `entry`. */

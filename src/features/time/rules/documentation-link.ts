@@ -1,6 +1,12 @@
 import type { Documentation, TimeEntry } from '@/api/schema';
 import { addMinutes, doRangesOverlap, type Instant } from '@/lib/dates';
 
+/** The fields of documentation that decide which entries it is linked to. */
+export type LinkCandidate = Pick<
+  Documentation,
+  'id' | 'clientId' | 'authorId' | 'supersedesId' | 'occurredAt' | 'endedAt'
+>;
+
 /** At least one minute long, so that a visit without an end can overlap. */
 function getVisitRange(start: Instant, end: Instant = start) {
   const earliestEnd = addMinutes(start, 1);
@@ -13,7 +19,7 @@ function getVisitRange(start: Instant, end: Instant = start) {
  */
 export function findDocumentationId(
   entry: TimeEntry,
-  documentation: Documentation[],
+  documentation: LinkCandidate[],
   now: Date,
 ): string | undefined {
   if (entry.docId) return entry.docId;
