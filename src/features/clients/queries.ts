@@ -1,7 +1,10 @@
+import { useMemo } from 'react';
+
 import type { Client } from '@/api/schema';
 import { listRecords } from '@/database/read-records';
 import { createSearchKey } from '@/lib/search';
 import { useCacheQuery } from '@/session/queries';
+import { useAccount } from '@/session/session-context';
 
 import { getClientName } from './client-name';
 
@@ -22,6 +25,19 @@ export function useClients() {
       return { clients, clientsById: new Map(clients.map((client) => [client.id, client])) };
     },
   });
+}
+
+/** The active clients to whom the user is permanently assigned. Empty while they load. */
+export function useOwnClientIds(): string[] {
+  const userId = useAccount().user.id;
+  const clients = useClients().data?.clients;
+  return useMemo(
+    () =>
+      (clients ?? [])
+        .filter((client) => client.status === 'active' && client.permanentUserIds.includes(userId))
+        .map((client) => client.id),
+    [clients, userId],
+  );
 }
 
 /** Returns a lookup that yields undefined for a client that the user does not read. */

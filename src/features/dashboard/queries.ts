@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { listRecords } from '@/database/read-records';
 import { useNow } from '@/device/device-context';
 import { useAgenda } from '@/features/calendar/queries';
-import { useClients } from '@/features/clients/queries';
+import { useOwnClientIds } from '@/features/clients/queries';
 import { useFormat } from '@/i18n/use-format';
 import { addDays, getDayRange } from '@/lib/dates';
 import { useCacheQuery, useRecords } from '@/session/queries';
@@ -53,11 +53,9 @@ export function useIsNewUser() {
 
 /** The user's own active clients without contact for three weeks. */
 export function useContactGaps() {
-  const { user, timeZone } = useAccount();
+  const { timeZone } = useAccount();
   const { today } = useFormat();
-  const clientIds = (useClients().data?.clients ?? [])
-    .filter((client) => client.status === 'active' && client.permanentUserIds.includes(user.id))
-    .map((client) => client.id);
+  const clientIds = useOwnClientIds();
   return useCacheQuery({
     key: ['contactGaps', clientIds, today, timeZone],
     topics: ['time_entry', 'documentation', 'service_quota'],

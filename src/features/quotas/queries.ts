@@ -1,12 +1,12 @@
 import type { ServiceQuota } from '@/api/schema';
 import type { Database } from '@/database/database';
 import { listRecords } from '@/database/read-records';
+import { useOwnClientIds } from '@/features/clients/queries';
 import { useFormat } from '@/i18n/use-format';
-import { addDays, addMonths, type Day } from '@/lib/dates';
+import { addDays, getLastDayOfMonth, type Day, type Month } from '@/lib/dates';
 import { useCacheQuery } from '@/session/queries';
-import { useAccount } from '@/session/session-context';
 
-import { getApprovedMinutes, getCurrentUsage, type QuotaUsage } from './usage';
+import { getApprovedMinutes, getCurrentUsage, type QuotaTerms, type QuotaUsage } from './usage';
 
 export interface QuotaWarning extends QuotaUsage {
   clientId: string;
@@ -15,9 +15,16 @@ export interface QuotaWarning extends QuotaUsage {
 
 const warningKinds: QuotaWarning['kind'][] = ['over', 'nearly_used', 'ending'];
 
-async function loadUsageByClient(database: Database, today: Day): Promise<Map<string, QuotaUsage>> {
+async function loadUsageByClient(
+  database: Database,
+  clientId: string | string[],
+  today: Day,
+): Promise<Map<string, QuotaUsage>> {
   const quotasByClient = new Map<string, ServiceQuota[]>();
-  for (const quota of await listRecords(database, 'service_quota', { endsAfter: addDays(today, -1) })) {
+  for (const quota of await listRecords(database, 'service_quota', {
+    clientId,
+    endsAfter: addDays(today, -1),
+  })) {
     quotasByClient.set(quota.clientId, [...(quotasByClient.get(quota.clientId) ?? []), quota]);
   }
   const usageByClient = new Map<string, QuotaUsage>();
@@ -28,13 +35,13 @@ async function loadUsageByClient(database: Database, today: Day): Promise<Map<st
   return usageByClient;
 }
 
-/** One query serves all rows of a list. It is undefined while loading and without a current quota. */
+/** Undefined while loading and without a current quota. A quota holds years of usage, so a list reads only its visible rows'. */
 export function useCurrentUsage(clientId: string): QuotaUsage | undefined {
   const { today } = useFormat();
   const { data } = useCacheQuery({
-    key: ['quotaUsageByClient', today],
+    key: ['quotaUsage', clientId, today],
     topics: ['service_quota'],
-    read: (database) => loadUsageByClient(database, today),
+    read: (database) => loadUsageByClient(database, clientId, today),
   });
   return data?.get(clientId);
 }
@@ -42,29 +49,30 @@ export function useCurrentUsage(clientId: string): QuotaUsage | undefined {
 /** The most urgent warning of each active client of the user, the most urgent first. */
 export function useQuotaWarnings() {
   const { today } = useFormat();
-  const userId = useAccount().user.id;
+  const clientIds = useOwnClientIds();
   return useCacheQuery({
-    key: ['quotaWarnings', today],
-    topics: ['service_quota', 'client'],
+    key: ['quotaWarnings', clientIds, today],
+    topics: ['service_quota'],
     async read(database) {
-      const usageByClient = await loadUsageByClient(database, today);
+      const usageByClient = await loadUsageByClient(database, clientIds, today);
       const warnings = [...usageByClient].flatMap(([clientId, usage]): QuotaWarning[] => {
         if (usage.level !== 'normal') return [{ ...usage, clientId, kind: usage.level }];
         return usage.isEnding ? [{ ...usage, clientId, kind: 'ending' }] : [];
       });
-      const clients = await listRecords(database, 'client', {
-        ids: warnings.map(({ clientId }) => clientId),
-      });
-      const ownIds = new Set(
-        clients
-          .filter((client) => client.status === 'active' && client.permanentUserIds.includes(userId))
-          .map((client) => client.id),
-      );
-      return warnings
-        .filter((warning) => ownIds.has(warning.clientId))
-        .sort((a, b) => warningKinds.indexOf(a.kind) - warningKinds.indexOf(b.kind));
+      return warnings.sort((a, b) => warningKinds.indexOf(a.kind) - warningKinds.indexOf(b.kind));
     },
   });
+}
+
+/** The quotas that touch `month`, each with only that month of its usage. */
+export function listMonthQuotas(database: Database, month: Month) {
+  return database.query<QuotaTerms & { usedMinutes: number }>(
+    `SELECT start_at AS validFrom, end_at AS validUntil,
+       data ->> 'quotaPeriod' AS quotaPeriod, data ->> 'quotaMinutes' AS quotaMinutes,
+       coalesce(data ->> ?, 0) AS usedMinutes
+     FROM records WHERE entity = 'service_quota' AND start_at <= ? AND end_at >= ?`,
+    [`$.usedMinutesByMonth."${month}"`, getLastDayOfMonth(month), `${month}-01`],
+  );
 }
 
 /** This month's billable and approved minutes across all clients that the user reads. */
@@ -74,12 +82,9 @@ export function useMonthBillingSummary() {
     key: ['monthBillingSummary', month],
     topics: ['service_quota'],
     async read(database) {
-      const quotas = await listRecords(database, 'service_quota', {
-        startsBefore: `${addMonths(month, 1)}-01`,
-        endsAfter: addDays(`${month}-01`, -1),
-      });
+      const quotas = await listMonthQuotas(database, month);
       return {
-        billableMinutes: quotas.reduce((sum, quota) => sum + (quota.usedMinutesByMonth[month] ?? 0), 0),
+        billableMinutes: quotas.reduce((sum, quota) => sum + quota.usedMinutes, 0),
         approvedMinutes: quotas.reduce((sum, quota) => sum + getApprovedMinutes(quota, month), 0),
       };
     },

@@ -7,6 +7,8 @@ const DAYS_PER_WEEK = 7;
 
 export type UsageLevel = 'normal' | 'nearly_used' | 'over';
 
+export type QuotaTerms = Pick<ServiceQuota, 'validFrom' | 'validUntil' | 'quotaPeriod' | 'quotaMinutes'>;
+
 export interface QuotaUsage {
   quota: ServiceQuota;
   /** The billable minutes of all staff in the current week, month or whole approval. */
@@ -51,7 +53,7 @@ export function getCurrentUsage(quotas: ServiceQuota[], today: Day): QuotaUsage 
 }
 
 /** The share of a quota that falls into a month that it touches. Weekly and total quotas are divided by days. */
-export function getApprovedMinutes(quota: ServiceQuota, month: Month): number {
+export function getApprovedMinutes(quota: QuotaTerms, month: Month): number {
   if (quota.quotaPeriod === 'month') return quota.quotaMinutes;
   const [monthStart, monthEnd] = [`${month}-01`, getLastDayOfMonth(month)];
   const firstDay = quota.validFrom > monthStart ? quota.validFrom : monthStart;
