@@ -28,6 +28,12 @@ export interface AgendaItem {
   isPending?: boolean;
 }
 
+/** Items of one kind with the same times, for marking days. */
+export interface AgendaSlot extends Pick<AgendaItem, 'kind' | 'start' | 'end'> {
+  /** The default is 1. */
+  itemCount?: number;
+}
+
 export const agendaLooks: Record<AgendaKind, { tone: Tone; icon: IconName }> = {
   assignment: { tone: 'primary', icon: 'home-outline' },
   pooled: { tone: 'danger', icon: 'swap-horizontal' },

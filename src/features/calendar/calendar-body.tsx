@@ -10,7 +10,7 @@ import { useAccount, useSyncStatus } from '@/session/session-context';
 
 import { AgendaList } from './agenda-list';
 import { CalendarStateContext, type CalendarState } from './calendar-context';
-import { useCalendarItems, useOlderTeamPlanning } from './calendar-queries';
+import { useCalendarItems, useOlderTeamPlanning, useTeamSlots } from './calendar-queries';
 import { MonthGrid } from './month-grid';
 import { PeriodSwiper } from './period-swiper';
 import { getLoadedDays, listWeekDays, shiftPeriod, type CalendarView } from './periods';
@@ -34,15 +34,21 @@ export function CalendarBody({ view, day, userId, onChangeDay, onOpenDay, onAddE
   const { timeZone } = useAccount();
   const isFirstSync = useSyncStatus((status) => status.firstSyncProgress !== null);
   const { firstDay, lastDay } = getLoadedDays(view, day);
-  const query = useCalendarItems(getDayRange(firstDay, lastDay, timeZone), userId);
+  const isTeam = userId === undefined;
+  const loadedRange = getDayRange(firstDay, lastDay, timeZone);
+  const listsOneTeamDay = isTeam && view !== 'week';
+  const query = useCalendarItems(listsOneTeamDay ? getDayRange(day, day, timeZone) : loadedRange, userId);
+  const teamSlots = useTeamSlots(loadedRange, listsOneTeamDay).data;
   const isPlanningMissing = useOlderTeamPlanning(firstDay, lastDay, userId);
   const itemsByDay = useMemo(() => groupItemsByDay(query.data ?? [], timeZone), [query.data, timeZone]);
+  const teamSlotsByDay = useMemo(() => groupItemsByDay(teamSlots ?? [], timeZone), [teamSlots, timeZone]);
   const state: CalendarState = {
     selectedDay: day,
     itemsByDay,
+    slotsByDay: listsOneTeamDay ? teamSlotsByDay : itemsByDay,
     isLoading: query.isPending || query.isPlaceholderData,
     holidayNamesByDay: useHolidays(),
-    isTeam: userId === undefined,
+    isTeam,
     selectDay: view === 'week' ? onOpenDay : onChangeDay,
     addEntry: onAddEntry,
   };

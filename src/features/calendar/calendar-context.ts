@@ -2,11 +2,13 @@ import { createContext, use } from 'react';
 
 import type { ClockTime, Day } from '@/lib/dates';
 
-import type { AgendaItem } from './agenda-item';
+import type { AgendaItem, AgendaSlot } from './agenda-item';
 
 export interface CalendarState {
   selectedDay: Day;
   itemsByDay: Map<Day, AgendaItem[]>;
+  /** Covers every day of the week strip or month grid. The team's `itemsByDay` covers only the listed days. */
+  slotsByDay: Map<Day, AgendaSlot[]>;
   /** `itemsByDay` is empty or still belongs to the previous period. */
   isLoading: boolean;
   /** Public holidays and the organisation's extra days off. */

@@ -14,8 +14,8 @@ import { useCacheQuery } from '@/session/queries';
 import type { Session } from '@/session/session';
 import { useAccount, useIsOnline, useSession } from '@/session/session-context';
 
-import { compareAgendaItems, type AgendaItem, type TimeRange } from './agenda-item';
-import { createRangeFilter, listAgenda } from './queries';
+import { compareAgendaItems, type AgendaItem, type AgendaSlot, type TimeRange } from './agenda-item';
+import { createRangeFilter, listAgenda, listTeamAgendaSlots } from './queries';
 
 /** The change feed sends the team's planning from this many days before a phone's first sync. */
 const SYNCED_TEAM_HISTORY_DAYS = 35;
@@ -86,6 +86,23 @@ export function useCalendarItems(range: TimeRange, userId: string | undefined) {
       ]);
       return lists.flat().sort(compareAgendaItems);
     },
+  });
+}
+
+/** What `useCalendarItems` lists for the whole team, counted in SQL: a team's month has thousands of items. */
+export function useTeamSlots(range: TimeRange, isEnabled: boolean) {
+  const { t } = useTranslation();
+  const { timeZone } = useAccount();
+  return useCacheQuery({
+    key: ['teamSlots', range.start, range.end, timeZone],
+    topics: ['assignment', 'calendar_item', 'absence', 'vehicle_booking', 'vehicle'],
+    isEnabled,
+    keepsPreviousData: true,
+    read: async (database): Promise<AgendaSlot[]> => [
+      ...(await listAbsenceItems(database, t, range, undefined, timeZone)),
+      ...(await listTeamAgendaSlots(database, range)),
+      ...(await listBookingItems(database, t, range, undefined)),
+    ],
   });
 }
 

@@ -25,10 +25,11 @@ export function DayCell({ day, variant }: DayCellProps) {
   const { t } = useTranslation();
   const { today, formatDay } = useFormat();
   const colors = useColors();
-  const { selectedDay, itemsByDay, holidayNamesByDay, selectDay } = useCalendarState();
-  const items = itemsByDay.get(day) ?? [];
+  const { selectedDay, slotsByDay, holidayNamesByDay, selectDay } = useCalendarState();
+  const slots = slotsByDay.get(day) ?? [];
+  const itemCount = slots.reduce((total, slot) => total + (slot.itemCount ?? 1), 0);
   const holidayName = holidayNamesByDay.get(day);
-  const kinds = variant === 'week' ? [] : [...new Set(items.map(({ kind }) => kind))];
+  const kinds = variant === 'week' ? [] : [...new Set(slots.map(({ kind }) => kind))];
   const isSelected = day === (variant === 'week' ? today : selectedDay);
   const isOutsideMonth = variant === 'month' && day.slice(0, 7) !== selectedDay.slice(0, 7);
 
@@ -37,7 +38,7 @@ export function DayCell({ day, variant }: DayCellProps) {
     day === today && t('common.today'),
     formatDay(day, 'weekdayLong'),
     holidayName,
-    items.length > 0 && t('calendar.entryCount', { count: items.length }),
+    itemCount > 0 && t('calendar.entryCount', { count: itemCount }),
   ];
   return (
     <Pressable

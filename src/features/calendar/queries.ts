@@ -2,13 +2,13 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import type { Queryable } from '@/database/database';
-import { listRecords, type RecordFilter } from '@/database/read-records';
+import { buildConditions, listRecords, type RecordFilter } from '@/database/read-records';
 import { getClientName } from '@/features/clients/client-name';
 import { addMinutes } from '@/lib/dates';
 import { useCacheQuery } from '@/session/queries';
 import { useAccount } from '@/session/session-context';
 
-import { compareAgendaItems, type AgendaItem, type TimeRange } from './agenda-item';
+import { compareAgendaItems, type AgendaItem, type AgendaSlot, type TimeRange } from './agenda-item';
 import { getAssignmentKindLabel } from './assignment-kind';
 import { MAX_ENTRY_MINUTES } from './entry-times';
 
@@ -60,6 +60,22 @@ export async function listAgenda(
     kindLabel: t(`calendar.kinds.${item.kind}`),
   }));
   return [...assignmentItems, ...calendarItems].sort(compareAgendaItems);
+}
+
+/** Counts what `listAgenda` lists without `userId`. */
+export async function listTeamAgendaSlots(source: Queryable, range: TimeRange): Promise<AgendaSlot[]> {
+  async function countSlots(entity: 'assignment' | 'calendar_item', kindExpression: string) {
+    const { sql, parameters } = buildConditions(entity, createRangeFilter(range));
+    return source.query<AgendaSlot>(
+      `SELECT ${kindExpression} AS kind, start_at AS start, end_at AS "end", count(*) AS itemCount FROM records
+       WHERE ${sql} AND status IS NOT 'cancelled' GROUP BY start_at, end_at, kind`,
+      parameters,
+    );
+  }
+  return [
+    ...(await countSlots('assignment', "iif(status = 'pooled', 'pooled', 'assignment')")),
+    ...(await countSlots('calendar_item', "data ->> 'kind'")),
+  ];
 }
 
 /** One user's assignments, appointments and shifts that overlap `range`, by start. The default is the signed-in user. */

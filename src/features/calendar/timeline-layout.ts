@@ -1,6 +1,6 @@
 import { addMinutes, getClockTime, getDay, listDays, type Day, type Instant } from '@/lib/dates';
 
-import type { AgendaItem } from './agenda-item';
+import type { AgendaItem, AgendaSlot } from './agenda-item';
 
 export const MINUTES_PER_DAY = 24 * 60;
 /** A shorter item is drawn this long, so that its title fits. */
@@ -19,8 +19,8 @@ export interface TimelineBlock extends MinuteSpan {
 }
 
 /** An item is listed under every day that it touches. One that ends at midnight does not touch the next day. */
-export function groupItemsByDay(items: AgendaItem[], timeZone: string): Map<Day, AgendaItem[]> {
-  const itemsByDay = new Map<Day, AgendaItem[]>();
+export function groupItemsByDay<Item extends AgendaSlot>(items: Item[], timeZone: string): Map<Day, Item[]> {
+  const itemsByDay = new Map<Day, Item[]>();
   for (const item of items) {
     const lastDay = getDay(addMinutes(item.end, -1), timeZone);
     for (const day of listDays(getDay(item.start, timeZone), lastDay)) {
