@@ -20,3 +20,9 @@ textarea {
   margin: 0 auto;
   overflow: hidden;
 }
+
+/* A covered screen keeps its layout, as on a phone. Without it, a list measures empty rows and renders all of them. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
