@@ -15,5 +15,5 @@ export interface ScreenDefinition<Name extends keyof Routes> {
 }
 
 export type ScreenDefinitions<FeatureRoutes> = {
-  [Name in keyof FeatureRoutes & keyof Routes]?: ScreenDefinition<Name>;
+  [Name in keyof FeatureRoutes & keyof Routes]: ScreenDefinition<Name>;
 };
