@@ -1,4 +1,5 @@
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { createContext, use } from 'react';
+import { ActivityIndicator, Pressable, View, type ViewProps } from 'react-native';
 
 import { useColors } from '@/theme/theme-provider';
 import type { ColorName } from '@/theme/tokens';
@@ -6,6 +7,7 @@ import type { ColorName } from '@/theme/tokens';
 import { joinClasses } from './class-names';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { useHasLargeText } from './use-has-large-text';
 
 const variants = {
   primary: { className: 'bg-primary', color: 'on-primary' },
@@ -36,6 +38,23 @@ export interface ButtonProps extends PressProps {
   accessibilityLabel?: string;
 }
 
+const IsStackedContext = createContext(false);
+
+/** Places Buttons side by side, or one per line with large text. Give them `flex-1`. */
+export function ButtonRow({ className, ...props }: ViewProps) {
+  const isStacked = useHasLargeText();
+  return (
+    <IsStackedContext value={isStacked}>
+      <View className={joinClasses('flex-row gap-2.5', isStacked && 'flex-wrap', className)} {...props} />
+    </IsStackedContext>
+  );
+}
+
+/** Gives a button, or a View around one, its own line in a stacked ButtonRow. */
+export function useStackedButtonClasses(): string | false {
+  return use(IsStackedContext) && 'min-w-[60%] grow';
+}
+
 export function Button({
   label,
   onPress,
@@ -48,6 +67,7 @@ export function Button({
   accessibilityLabel,
 }: ButtonProps) {
   const colors = useColors();
+  const stackedClasses = useStackedButtonClasses();
   const isOnHero = variant === 'accent' || variant === 'onHero';
   const disabledLook = isOnHero
     ? variants.onHero
@@ -64,6 +84,7 @@ export function Button({
         'flex-row items-center justify-center gap-2 rounded-full px-4 py-2 active:opacity-70',
         size === 'small' ? 'min-h-11' : 'min-h-[50px]',
         look.className,
+        stackedClasses,
         isDisabled && 'opacity-70',
         className,
       )}

@@ -4,11 +4,15 @@ import { Pressable, View } from 'react-native';
 import { joinClasses } from './class-names';
 import { Icon } from './icon';
 import { Text } from './text';
+import { useHasLargeText } from './use-has-large-text';
+
+/** Keeps a word of 19 letters, such as "Kinderschutzhinweis", on one line. */
+const MAX_TITLE_FONT_SCALE = 1.8;
 
 interface ListItemProps {
   title: string;
   subtitle?: string;
-  /** An IconTile or an Avatar. */
+  /** An IconTile or an Avatar. Large text takes its room. */
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Further lines below the subtitle. */
@@ -29,23 +33,30 @@ export function ListItem({
   hasChevron,
   isSelected,
 }: ListItemProps) {
-  const rowClasses = joinClasses(
-    'min-h-14 flex-row gap-3 px-4 py-3',
-    children ? 'items-start' : 'items-center',
-  );
+  const hasLargeText = useHasLargeText();
+  const alignment = children ? 'items-start' : 'items-center';
+  const rowClasses = joinClasses('min-h-14 flex-row gap-3 px-4 py-3', alignment);
   const content = (
     <>
-      {leading}
-      <View className="flex-1">
-        <Text weight="bold">{title}</Text>
-        {!!subtitle && (
-          <Text variant="caption" color="foreground-muted">
-            {subtitle}
+      {!hasLargeText && leading}
+      <View
+        className={joinClasses('flex-1 flex-row gap-x-3 gap-y-1.5', alignment, hasLargeText && 'flex-wrap')}
+      >
+        <View className={joinClasses('flex-1', hasLargeText && 'min-w-[80%]')}>
+          <Text weight="bold" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+            {title}
           </Text>
+          {!!subtitle && (
+            <Text variant="caption" color="foreground-muted">
+              {subtitle}
+            </Text>
+          )}
+          {children}
+        </View>
+        {trailing && (
+          <View className={hasLargeText ? 'items-start' : 'max-w-[55%] items-end'}>{trailing}</View>
         )}
-        {children}
       </View>
-      {trailing && <View className="max-w-[45%] items-end">{trailing}</View>}
       {isSelected && <Icon name="checkmark" color="primary" />}
       {(hasChevron ?? (!!onPress && !trailing && isSelected === undefined)) && (
         <Icon name="chevron-forward" size={18} color="foreground-muted" />

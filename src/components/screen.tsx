@@ -6,11 +6,13 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from './button';
+import { ButtonRow, IconButton } from './button';
 import { SyncRefreshControl } from './sync-refresh-control';
 import { Text } from './text';
 
 const PAGE_MARGIN = 16;
+/** The header does not scroll, and shares its line with buttons. */
+const MAX_HEADER_FONT_SCALE = 1.3;
 
 const BottomPaddingContext = createContext(PAGE_MARGIN);
 
@@ -79,13 +81,13 @@ export function Screen({
       )}
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <View
-            className="flex-row gap-2.5 border-t border-border bg-surface px-4 pt-3"
+          <ButtonRow
+            className="border-t border-border bg-surface px-4 pt-3"
             style={{ paddingBottom: bottomInset + 12 }}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}
-          </View>
+          </ButtonRow>
         </KeyboardStickyView>
       )}
     </View>
@@ -111,7 +113,12 @@ function ScreenHeader({
       <View className="flex-1">
         {titleContent ??
           (!!title && (
-            <Text role="heading" variant={leading === 'none' ? 'title' : 'heading'} numberOfLines={2}>
+            <Text
+              role="heading"
+              variant={leading === 'none' ? 'title' : 'heading'}
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
               {title}
             </Text>
           ))}

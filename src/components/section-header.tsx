@@ -12,7 +12,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, trailing, variant = 'heading' }: SectionHeaderProps) {
   return (
-    <View className="mt-1.5 flex-row items-center justify-between gap-3 px-0.5">
+    <View className="mt-1.5 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 px-0.5">
       <Text
         role="heading"
         variant={variant}

@@ -7,7 +7,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { IconButton } from './button';
+import { ButtonRow, IconButton } from './button';
 import { dismissKeyboard } from './keyboard';
 import { Overlay } from './overlay';
 import { SheetScrollView } from './sheet-scroll-view';
@@ -105,7 +105,7 @@ export function SheetFrame({ title, onClose, footer, layout = 'scroll', children
             ) : (
               <SheetScrollView>{children}</SheetScrollView>
             )}
-            {footer && <View className="flex-row gap-2.5 px-4 pt-3">{footer}</View>}
+            {footer && <ButtonRow className="px-4 pt-3">{footer}</ButtonRow>}
           </View>
         </Animated.View>
       </View>

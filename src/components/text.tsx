@@ -12,7 +12,12 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** Text that is large already grows less, as the system's own titles do. */
-const maxScaleByVariant: Partial<Record<TextVariant, number>> = { display: 1.2, title: 1.4, subtitle: 1.5 };
+const maxScaleByVariant: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  title: 1.4,
+  subtitle: 1.5,
+  heading: 1.7,
+};
 
 export function Text({
   variant = 'body',

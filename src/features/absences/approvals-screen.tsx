@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Avatar } from '@/components/avatar';
 import { NeedsConnectionBanner } from '@/components/banner';
-import { IconButton } from '@/components/button';
+import { ButtonRow, IconButton } from '@/components/button';
 import { CardList } from '@/components/card-list';
 import { EmptyState } from '@/components/empty-state';
 import { ListItem } from '@/components/list-item';
@@ -130,9 +130,9 @@ function RequestCard({ request }: { request: AssessedRequest }) {
       <View className="gap-2.5 px-4 pb-4">
         {!!request.note && <Text numberOfLines={4}>{request.note}</Text>}
         <RequestImpact request={request} />
-        <View className="flex-row gap-2.5">
+        <ButtonRow>
           <DecisionButtons key={request.id} request={request} />
-        </View>
+        </ButtonRow>
       </View>
     </View>
   );

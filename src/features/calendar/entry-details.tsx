@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/avatar';
-import { Banner } from '@/components/banner';
 import { Button, IconButton } from '@/components/button';
 import { HeroCard, ListGroup } from '@/components/card';
-import { Icon, IconTile } from '@/components/icon';
+import { Icon } from '@/components/icon';
 import { ListItem } from '@/components/list-item';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
+import { AddressRow } from '@/features/clients/address-row';
+import { SafetyNote } from '@/features/clients/call-sheet';
 import { getClientAddress } from '@/features/clients/contact-links';
 import type { ListedClient } from '@/features/clients/queries';
-import { useExternalApps } from '@/features/clients/use-external-apps';
 import { StartTimerButton } from '@/features/time/start-timer-button';
 import { formatDuration } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
@@ -60,11 +60,9 @@ export function EntryHero({ entry, overline, title, status }: EntryHeroProps) {
 export function ClientSection({ client }: { client: ListedClient }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { openMaps } = useExternalApps();
-  const address = getClientAddress(client);
   return (
     <>
-      {!!client.safetyNote && <Banner tone="danger" icon="shield-outline" title={client.safetyNote} />}
+      <SafetyNote client={client} />
       <ListGroup>
         <ListItem
           title={client.name}
@@ -72,14 +70,7 @@ export function ClientSection({ client }: { client: ListedClient }) {
           leading={<Avatar name={client.name} />}
           onPress={() => navigate('ClientFile', { id: client.id })}
         />
-        {!!address && (
-          <ListItem
-            title={address}
-            subtitle={t('calendar.openMaps')}
-            leading={<IconTile icon="navigate-outline" tone="info" />}
-            onPress={() => openMaps(address)}
-          />
-        )}
+        {!!getClientAddress(client) && <AddressRow client={client} />}
       </ListGroup>
     </>
   );
@@ -107,12 +98,11 @@ export function VisitButtons({ clientId, assignmentId }: { clientId: string; ass
   return (
     <>
       <StartTimerButton clientId={clientId} assignmentId={assignmentId} className="flex-1" />
-      <View className="flex-1">
-        <Button
-          label={t('calendar.document')}
-          onPress={() => navigate('DocumentationEditor', { clientId, assignmentId })}
-        />
-      </View>
+      <Button
+        label={t('calendar.document')}
+        onPress={() => navigate('DocumentationEditor', { clientId, assignmentId })}
+        className="flex-1 self-start"
+      />
     </>
   );
 }

@@ -11,10 +11,9 @@ export function getMailUrl(email: string): string {
 }
 
 /** Empty for a client without an address. */
-export function getClientAddress({
-  street,
-  postcode,
-  town,
-}: Pick<Client, 'street' | 'postcode' | 'town'>): string {
-  return [street, [postcode, town].filter(Boolean).join(' ')].filter(Boolean).join(', ');
+export function getClientAddress(
+  { street, postcode, town }: Pick<Client, 'street' | 'postcode' | 'town'>,
+  lineSeparator = ', ',
+): string {
+  return [street, [postcode, town].filter(Boolean).join(' ')].filter(Boolean).join(lineSeparator);
 }

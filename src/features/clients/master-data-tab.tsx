@@ -5,7 +5,6 @@ import { ScrollView, View } from 'react-native';
 import type { Client } from '@/api/schema';
 import { Avatar } from '@/components/avatar';
 import { ListGroup } from '@/components/card';
-import { IconTile } from '@/components/icon';
 import { DetailRow, ListItem } from '@/components/list-item';
 import { Pill } from '@/components/pill';
 import { useContentBottomPadding } from '@/components/screen';
@@ -16,16 +15,14 @@ import { ClientTasks } from '@/features/tasks/client-tasks';
 import { useFormat } from '@/i18n/use-format';
 import { useUserName } from '@/session/users';
 
+import { AddressRow } from './address-row';
 import { getClientAddress } from './contact-links';
-import { useExternalApps } from './use-external-apps';
 
 export function MasterDataTab({ client, header }: { client: Client; header: ReactElement }) {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
   const getUserName = useUserName();
-  const { openMaps } = useExternalApps();
   const paddingBottom = useContentBottomPadding();
-  const address = getClientAddress(client);
   const details = [
     { label: t('clients.birthDate'), value: formatDay(client.birthDate, 'long') },
     { label: t('clients.custody'), value: client.custody },
@@ -42,14 +39,7 @@ export function MasterDataTab({ client, header }: { client: Client; header: Reac
       <View className="gap-3 px-4" style={{ paddingBottom }}>
         {header}
         <ListGroup>
-          {!!address && (
-            <ListItem
-              title={address}
-              subtitle={t('clients.openMaps')}
-              leading={<IconTile icon="location-outline" />}
-              onPress={() => openMaps(address)}
-            />
-          )}
+          {!!getClientAddress(client) && <AddressRow client={client} />}
           {details.map((detail) => (
             <DetailRow key={detail.label} {...detail} />
           ))}

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { joinClasses } from '@/components/class-names';
 import { IconTile, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
+import { useHasLargeText } from '@/components/use-has-large-text';
 import { ClientSheet } from '@/features/clients/client-picker';
 import type { Tone } from '@/theme/tokens';
-
-/** Above this font scale, four labels no longer fit in one row. */
-const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
 
 export function QuickActions() {
   const { t } = useTranslation();
@@ -64,7 +62,7 @@ function QuickAction({
   tone: Tone;
   onPress(): void;
 }) {
-  const hasLargeText = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   return (
     <Pressable
       role="button"

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button } from '@/components/button';
+import { Button, ButtonRow } from '@/components/button';
 
 import { CameraBlockedBanner, useFilePicker, type FilePickerOptions } from './use-file-picker';
 
@@ -17,7 +16,7 @@ export function AttachmentButtons(props: FilePickerOptions) {
   } as const;
   return (
     <>
-      <View className="flex-row gap-2.5">
+      <ButtonRow>
         {!picker.isCameraBlocked && (
           <Button {...shared} label={t('files.photo')} icon="camera-outline" onPress={picker.openCamera} />
         )}
@@ -28,7 +27,7 @@ export function AttachmentButtons(props: FilePickerOptions) {
           isLoading={picker.isPreparing}
           onPress={picker.openSources}
         />
-      </View>
+      </ButtonRow>
       {picker.isCameraBlocked && <CameraBlockedBanner />}
       {picker.overlays}
     </>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, IconButton } from '@/components/button';
+import { Button, ButtonRow, IconButton } from '@/components/button';
 import { dismissKeyboard } from '@/components/keyboard';
 import { Overlay } from '@/components/overlay';
 import { Text } from '@/components/text';
@@ -110,7 +110,7 @@ function Viewfinder({ onPhoto, onClose }: CameraOverlayProps) {
           )}
         </View>
       </View>
-      <View className="min-h-28 flex-row items-center justify-center gap-2.5 px-4">
+      <ButtonRow className="min-h-28 content-center items-center justify-center px-4">
         {photo ? (
           <>
             <Button label={t('files.retake')} variant="onHero" onPress={discardPhoto} className="flex-1" />
@@ -132,7 +132,7 @@ function Viewfinder({ onPhoto, onClose }: CameraOverlayProps) {
             <View className="flex-1 rounded-full bg-on-hero" />
           </Pressable>
         )}
-      </View>
+      </ButtonRow>
     </View>
   );
 }

@@ -98,7 +98,7 @@ export function FileRow({
         title={file.name}
         subtitle={joinParts(details, useFormat().formatFileSize(file.sizeBytes))}
         leading={<Thumbnail file={file} />}
-        hasChevron={!onRemove && file.uploadState === 'done'}
+        hasChevron={false}
         onPress={() => navigate('FileViewer', { id: file.id })}
       >
         {file.uploadState !== 'done' && renderUploadState()}

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Vehicle } from '@/api/schema';
-import { Button } from '@/components/button';
+import { Button, ButtonRow } from '@/components/button';
 import { useConfirm } from '@/components/confirm';
 import { QueryFallback } from '@/components/query-state';
 import { Screen } from '@/components/screen';
@@ -64,7 +63,7 @@ function LoadedBookingScreen({ booking, vehicle }: { booking: Cached<'vehicle_bo
     <Screen title={t('fleet.booking.title')} isRefreshable footer={renderPrimaryAction()}>
       <BookingDetails booking={booking} vehicle={vehicle} />
       {canChange && (
-        <View className="flex-row gap-2.5">
+        <ButtonRow>
           <Button
             variant="outline"
             icon="create-outline"
@@ -81,7 +80,7 @@ function LoadedBookingScreen({ booking, vehicle }: { booking: Cached<'vehicle_bo
               className="flex-1"
             />
           )}
-        </View>
+        </ButtonRow>
       )}
       {canReturn && !!booking.returnedAt && (
         <Button variant="outline" label={t('fleet.return.correct')} onPress={openReturn} />

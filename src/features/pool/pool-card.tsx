@@ -63,7 +63,7 @@ export function PoolCard({ assignment, note, status, buttons, isStatic }: PoolCa
       {(status || buttons) && (
         <View className="flex-row flex-wrap items-center gap-2">
           {status}
-          <View className="grow flex-row flex-wrap justify-end gap-2">{buttons}</View>
+          <View className="max-w-full grow flex-row flex-wrap justify-end gap-2">{buttons}</View>
         </View>
       )}
     </Card>

@@ -92,8 +92,16 @@ function RejectedActions({ unsent }: { unsent: UnsentRecord }) {
           className="grow"
         />
       )}
-      <Button label={t('sync.retry')} variant="secondary" size="small" onPress={retry.run} className="grow" />
-      <IconButton icon="trash-outline" label={t('common.discard')} onPress={discard.run} />
+      <View className="grow flex-row items-center gap-2">
+        <Button
+          label={t('sync.retry')}
+          variant="secondary"
+          size="small"
+          onPress={retry.run}
+          className="grow"
+        />
+        <IconButton icon="trash-outline" label={t('common.discard')} onPress={discard.run} />
+      </View>
     </View>
   );
 }

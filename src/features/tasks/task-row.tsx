@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { Task } from '@/api/schema';
+import { joinClasses } from '@/components/class-names';
 import { Icon } from '@/components/icon';
 import { PendingMark, Pill } from '@/components/pill';
 import { Text } from '@/components/text';
+import { useHasLargeText } from '@/components/use-has-large-text';
 import type { Cached } from '@/database/read-records';
 import { useClientLookup } from '@/features/clients/queries';
 import { joinParts } from '@/i18n/format';
@@ -28,6 +30,7 @@ interface TaskRowProps {
 /** A row of a ListGroup or CardList. The circle checks the task off, and the rest opens it. */
 export function TaskRow({ task, hidesClient, isGrouped = false }: TaskRowProps) {
   const { navigate } = useNavigation();
+  const hasLargeText = useHasLargeText();
   const toggleTask = useToggleTask();
   const client = useClientLookup()(task.clientId);
   const subtitle = joinParts(!hidesClient && client?.name, useAssignmentText(task));
@@ -49,9 +52,12 @@ export function TaskRow({ task, hidesClient, isGrouped = false }: TaskRowProps) 
       <Pressable
         role="button"
         onPress={() => navigate('TaskEditor', { id: task.id })}
-        className="flex-1 flex-row items-center gap-2 py-3 pr-4 active:opacity-60"
+        className={joinClasses(
+          'flex-1 flex-row items-center gap-2 py-3 pr-4 active:opacity-60',
+          hasLargeText && 'flex-wrap',
+        )}
       >
-        <View className="flex-1">
+        <View className={hasLargeText ? 'w-full' : 'flex-1'}>
           <Text weight="bold" color={task.done ? 'foreground-muted' : 'foreground'} numberOfLines={3}>
             {task.title}
           </Text>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, type ButtonVariant } from '@/components/button';
+import { Button, useStackedButtonClasses, type ButtonVariant } from '@/components/button';
 import { joinClasses } from '@/components/class-names';
 import { Text } from '@/components/text';
 import { useAction } from '@/components/use-action';
@@ -30,6 +30,7 @@ export function StartTimerButton({
   const { t } = useTranslation();
   const isTimerRunning = !!useRunningTimer().data;
   const session = useSession();
+  const stackedClasses = useStackedButtonClasses();
   const start = useAction(async () => {
     const search = { userId: session.userId, clientId, instant: session.device.getNow() };
     const currentId = assignmentId ?? (await findCurrentAssignment(session.database, search))?.id;
@@ -37,7 +38,7 @@ export function StartTimerButton({
     session.device.playHaptic('impact');
   });
   return (
-    <View className={joinClasses('gap-1', className)}>
+    <View className={joinClasses('gap-1', stackedClasses, className)}>
       <Button
         label={t('time.timer.startTimer')}
         icon="play"

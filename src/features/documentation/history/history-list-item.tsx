@@ -61,8 +61,8 @@ function EntryListItem({ row }: { row: EntryRow }) {
     >
       <IconTile icon={documentationIcons[entry.type]} tone={tone} />
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <Text weight="bold" className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text weight="bold" className="shrink grow">
             {joinParts(
               t(`documentation.types.${entry.type}`),
               entry.version > 1 && t('documentation.version', { version: entry.version }),
