@@ -112,7 +112,7 @@ export const de: typeof en = {
     mine: 'Meine {{count}}',
     name: 'Name',
     newDocumentation: 'Dokumentieren',
-    noApp: 'Auf diesem Gerät gibt es dafür keine App.',
+    noApp: 'Auf diesem Telefon gibt es dafür keine App.',
     noClient: 'Ohne Klient/in',
     noPhoneMessage: 'Tragen Sie eine in der Akte unter „Kontakte“ ein.',
     noPhoneTitle: 'Noch keine Telefonnummer',

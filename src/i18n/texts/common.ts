@@ -132,7 +132,7 @@ export const de: typeof en = {
   errors: {
     storage_full: 'Der Speicher Ihres Telefons ist voll. Schaffen Sie Platz und versuchen Sie es erneut.',
     body_too_large: 'Das ist zu lang zum Senden. Bitte kürzen Sie den Text.',
-    client_closed: 'Die Akte wurde vor diesem Datum geschlossen.',
+    client_closed: 'Die Hilfe wurde vor diesem Datum beendet.',
     forbidden: 'Dafür fehlt Ihnen die Berechtigung.',
     internal_error: 'Der Server hatte ein Problem. Bitte versuchen Sie es erneut.',
     invalid_request: 'Der Server hat diese Angaben nicht angenommen. Bitte prüfen Sie sie.',

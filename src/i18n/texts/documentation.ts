@@ -241,8 +241,8 @@ export const de: typeof en = {
       emptyMessage:
         'Hier erscheinen Besuche und erfasste Zeiten. Beginnen Sie mit einer neuen Dokumentation.',
       noResultsMessage: 'Versuchen Sie es mit einem anderen Wort oder Filter.',
-      mayBeOutdated: 'Sie sind diesem Fall nicht zugeordnet. Der Verlauf kann daher unvollständig sein.',
-      hours: '{{duration}} Std.',
+      mayBeOutdated: 'Sie sind nicht zuständig. Der Verlauf kann deshalb unvollständig sein.',
+      hours: '{{duration}} h',
       timerRunning: 'Timer läuft',
       signed: 'unterschrieben',
       hash: 'Prüfsumme {{hash}}',
@@ -251,8 +251,8 @@ export const de: typeof en = {
       autosaved: 'Gespeichert',
       saveDraft: 'Speichern',
       draftSaved: 'Entwurf gespeichert',
-      saveFailed: 'Der Entwurf konnte auf diesem Gerät nicht gespeichert werden',
-      rejectedTitle: 'Diese Fassung liegt nur auf Ihrem Gerät',
+      saveFailed: 'Der Entwurf konnte auf diesem Telefon nicht gespeichert werden',
+      rejectedTitle: 'Diese Fassung liegt nur auf Ihrem Telefon',
       sendRejected: 'Diese Fassung senden',
       apply: 'Übernehmen',
       dateAndTime: 'Datum und Uhrzeit',
@@ -279,7 +279,7 @@ export const de: typeof en = {
       numberedList: 'Nummerierung',
       insertOutline: 'Mit Gliederung beginnen',
       showNotes: 'Notizen anzeigen',
-      notesHidden: 'Verborgen, solange jemand anderes das Gerät hält',
+      notesHidden: 'Verborgen, solange jemand anderes das Telefon hält',
       editSignedNotes: 'Unterschriebenen Text ändern',
       confidentialDescription: 'Text und Anhänge sind nur für Sie lesbar (§\u00A065 SGB VIII).',
       delete: 'Entwurf löschen',
@@ -319,7 +319,7 @@ export const de: typeof en = {
       roles: {
         parent: 'Elternteil',
         guardian: 'Vormund',
-        client: 'Klient*in',
+        client: 'Klient/in',
         other: 'Andere',
       },
       canvas: 'Unterschriftsfeld. Bitte mit dem Finger unterschreiben.',
@@ -352,11 +352,11 @@ export const de: typeof en = {
       },
       explanations: {
         unchanged:
-          'Dieses Gerät hat die Prüfsumme aus Text, Unterschriften und Zeitpunkt neu berechnet. Sie stimmt mit der beim Abschluss gespeicherten überein.',
+          'Dieses Telefon hat die Prüfsumme aus Text, Unterschriften und Zeitpunkt neu berechnet. Sie stimmt mit der beim Abschluss gespeicherten überein.',
         altered:
           'Der Eintrag wurde möglicherweise nach dem Abschluss verändert. Bitte informieren Sie Ihre Leitung.',
         unchecked:
-          'Die Prüfsumme lässt sich hier nicht prüfen, weil diesem Gerät nicht der ganze Eintrag vorliegt.',
+          'Die Prüfsumme lässt sich hier nicht prüfen, weil diesem Telefon nicht der ganze Eintrag vorliegt.',
       },
       hashTitle: 'Prüfsumme (SHA-256)',
       finalisedAt: 'Seit {{time}}',

@@ -39,9 +39,9 @@ export const en = {
 export const de: typeof en = {
   quotas: {
     amounts: {
-      week: '{{duration}} Std. pro Woche',
-      month: '{{duration}} Std. pro Monat',
-      total: '{{duration}} Std. insgesamt',
+      week: '{{duration}} h pro Woche',
+      month: '{{duration}} h pro Monat',
+      total: '{{duration}} h insgesamt',
     },
     approval: 'Bewilligung',
     approvalEndsOn: 'Bewilligung endet {{day}}',
@@ -55,7 +55,7 @@ export const de: typeof en = {
     nearlyUsed: 'Nur noch {{remaining}}',
     none: 'Keine laufende Bewilligung',
     noneDetail:
-      'Erfassen Sie Ihre Zeiten weiter. Sie werden abrechenbar, sobald die Verwaltung die Bewilligung einträgt.',
+      'Erfassen Sie Ihre Zeiten weiter. Sie werden abrechenbar, sobald Ihr Träger die Bewilligung einträgt.',
     noneMessage: 'Zeiten werden erfasst, sind aber noch nicht abrechenbar.',
     ofApproved: 'von {{duration}}',
     openServiceRecord: 'Leistungsnachweis',

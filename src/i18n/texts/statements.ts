@@ -151,11 +151,11 @@ export const de: typeof en = {
       },
       entriesXlsx: {
         title: 'Zeiten als Excel-Datei',
-        description: 'Mit Summen je Fachkraft und Fall',
+        description: 'Mit Summen je Fachkraft und Klient',
       },
       recordArchive: {
         title: 'Alle Leistungsnachweise',
-        description: 'ZIP-Datei mit einem PDF je Fall',
+        description: 'ZIP-Datei mit einem PDF je Klient',
       },
       recordCsv: {
         title: 'Leistungsnachweis als CSV',
@@ -194,7 +194,7 @@ export const de: typeof en = {
     month: 'Monat',
     nextMonth: 'Nächster Monat',
     noHours: 'Keine Stunden',
-    noRecordsMessage: 'Für jeden Fall mit Zeiten in diesem Monat entsteht einer.',
+    noRecordsMessage: 'Für jeden Klienten mit Zeiten in diesem Monat entsteht einer.',
     noRecordsTitle: 'Keine Leistungsnachweise',
     notEndedMessage: 'Nach dem Einreichen lassen sich darin keine Zeiten mehr erfassen.',
     notEndedTitle: 'Der Monat läuft noch',

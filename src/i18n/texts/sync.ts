@@ -84,7 +84,7 @@ export const de: typeof en = {
     review: 'Ansehen',
     savedAt: 'Gespeichert: {{time}}',
     sendNow: 'Jetzt senden',
-    synced: 'Synchron',
+    synced: 'Abgeglichen',
     title: 'Abgleich',
     uploading: 'Wird hochgeladen',
     waiting: 'Wartet auf Versand',
