@@ -6,6 +6,7 @@ import { App } from '@/App';
 import { usePreferences } from '@/session/preferences';
 import { createSessionManager } from '@/session/session-manager';
 
+import { setPreviewFontScale } from './font-scale';
 import { previewServices } from './stand-ins';
 
 declare global {
@@ -14,10 +15,12 @@ declare global {
     previewApiUrl?: string;
     /** Lets the screenshot run change theme and language without leaving the screen. */
     setPreviewPreferences: typeof usePreferences.setState;
+    setPreviewFontScale: typeof setPreviewFontScale;
   }
 }
 
 window.setPreviewPreferences = usePreferences.setState;
+window.setPreviewFontScale = setPreviewFontScale;
 
 const sessionManager = createSessionManager(
   previewServices,
