@@ -34,7 +34,7 @@ export interface AgendaSlot extends Pick<AgendaItem, 'kind' | 'start' | 'end'> {
   itemCount?: number;
 }
 
-export const agendaLooks: Record<AgendaKind, { tone: Tone; icon: IconName }> = {
+export const agendaStyles: Record<AgendaKind, { tone: Tone; icon: IconName }> = {
   assignment: { tone: 'primary', icon: 'home-outline' },
   pooled: { tone: 'danger', icon: 'swap-horizontal' },
   appointment: { tone: 'info', icon: 'people-outline' },

@@ -9,7 +9,7 @@ import { useFormat } from '@/i18n/use-format';
 import { getDay } from '@/lib/dates';
 import { useAccount } from '@/session/session-context';
 
-import { agendaLooks, useOpenAgendaItem, type AgendaItem } from './agenda-item';
+import { agendaStyles, useOpenAgendaItem, type AgendaItem } from './agenda-item';
 
 interface AgendaRowProps {
   item: AgendaItem;
@@ -32,7 +32,7 @@ export function AgendaRow({ item, showsDay, userName }: AgendaRowProps) {
     <ListItem
       title={item.title}
       subtitle={joinParts(item.kind !== 'absence' && time, item.kindLabel)}
-      leading={<IconTile {...agendaLooks[item.kind]} />}
+      leading={<IconTile {...agendaStyles[item.kind]} />}
       trailing={item.isPending ? <PendingMark /> : doneMark}
       onPress={() => openItem(item)}
     >

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { NeedsConnectionBanner } from '@/components/banner';
 import { QueryFallback } from '@/components/query-state';
 import { useHolidays } from '@/features/absences/holidays';
-import { getDayRange, type ClockTime, type Day } from '@/lib/dates';
+import { getDayRange, listWeekDays, type ClockTime, type Day } from '@/lib/dates';
 import { useAccount, useSyncStatus } from '@/session/session-context';
 
 import { AgendaList } from './agenda-list';
@@ -13,7 +13,7 @@ import { CalendarStateContext, type CalendarState } from './calendar-context';
 import { useCalendarItems, useOlderTeamPlanning, useTeamSlots } from './calendar-queries';
 import { MonthGrid } from './month-grid';
 import { PeriodSwiper } from './period-swiper';
-import { getLoadedDays, listWeekDays, shiftPeriod, type CalendarView } from './periods';
+import { getLoadedDays, shiftPeriod, type CalendarView } from './periods';
 import { TimeGrid } from './time-grid';
 import { groupItemsByDay } from './timeline-layout';
 import { WeekStrip } from './week-strip';

@@ -4,11 +4,11 @@ import { Pressable, View } from 'react-native';
 import { joinClasses } from '@/components/class-names';
 import { Text } from '@/components/text';
 import { useFormat } from '@/i18n/use-format';
-import type { Day } from '@/lib/dates';
+import { getDayOfMonth, getMonthOfDay, type Day } from '@/lib/dates';
 import { useColors } from '@/theme/theme-provider';
 import { tones } from '@/theme/tokens';
 
-import { agendaLooks } from './agenda-item';
+import { agendaStyles } from './agenda-item';
 import { useCalendarState } from './calendar-context';
 
 const MAX_DOT_COUNT = 4;
@@ -31,7 +31,7 @@ export function DayCell({ day, variant }: DayCellProps) {
   const holidayName = holidayNamesByDay.get(day);
   const kinds = variant === 'week' ? [] : [...new Set(slots.map(({ kind }) => kind))];
   const isSelected = day === (variant === 'week' ? today : selectedDay);
-  const isOutsideMonth = variant === 'month' && day.slice(0, 7) !== selectedDay.slice(0, 7);
+  const isOutsideMonth = variant === 'month' && getMonthOfDay(day) !== getMonthOfDay(selectedDay);
 
   const restingColor = holidayName ? 'danger' : isOutsideMonth ? 'foreground-muted' : 'foreground';
   const label = [
@@ -70,7 +70,7 @@ export function DayCell({ day, variant }: DayCellProps) {
           color={isSelected ? 'on-primary' : restingColor}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          {Number(day.slice(8))}
+          {getDayOfMonth(day)}
         </Text>
         <View className="h-[5px] flex-row gap-0.5">
           {kinds.slice(0, MAX_DOT_COUNT).map((kind) => (
@@ -78,7 +78,7 @@ export function DayCell({ day, variant }: DayCellProps) {
               key={kind}
               className="h-[5px] w-[5px] rounded-full"
               style={{
-                backgroundColor: colors[isSelected ? 'on-primary' : tones[agendaLooks[kind].tone].color],
+                backgroundColor: colors[isSelected ? 'on-primary' : tones[agendaStyles[kind].tone].color],
               }}
             />
           ))}

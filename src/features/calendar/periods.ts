@@ -28,5 +28,3 @@ export function shiftPeriod(view: CalendarView, day: Day, direction: 1 | -1): Da
   const lastDay = getLastDayOfMonth(month);
   return sameDay < lastDay ? sameDay : lastDay;
 }
-
-export { listWeekDays } from '@/lib/dates';

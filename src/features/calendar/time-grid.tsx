@@ -10,7 +10,7 @@ import type { Day } from '@/lib/dates';
 import { useAccount } from '@/session/session-context';
 import { tones, type Tone } from '@/theme/tokens';
 
-import { agendaLooks, useOpenAgendaItem } from './agenda-item';
+import { agendaStyles, useOpenAgendaItem } from './agenda-item';
 import { useCalendarState } from './calendar-context';
 import { DayColumn } from './day-column';
 import { getMinuteOfDay, MINUTES_PER_DAY } from './timeline-layout';
@@ -110,7 +110,7 @@ function AllDayLabels({ day, isCompact }: { day: Day; isCompact: boolean }) {
           onPress={() => openItem(absence)}
           className="pb-1 active:opacity-70"
         >
-          <AllDayLabel text={isCompact ? undefined : absence.title} {...agendaLooks.absence} />
+          <AllDayLabel text={isCompact ? undefined : absence.title} {...agendaStyles.absence} />
         </Pressable>
       ))}
     </View>

@@ -9,7 +9,7 @@ import { useFormat } from '@/i18n/use-format';
 import { useColors } from '@/theme/theme-provider';
 import { tones } from '@/theme/tokens';
 
-import { agendaLooks, useOpenAgendaItem } from './agenda-item';
+import { agendaStyles, useOpenAgendaItem } from './agenda-item';
 import type { TimelineBlock } from './timeline-layout';
 
 /** A shorter block has room for one line of text. */
@@ -26,7 +26,7 @@ export function TimelineBlockView({ block, minuteHeight, isCompact }: TimelineBl
   const { item, startMinute, endMinute, laneIndex, laneCount } = block;
   const { formatTimeRange, formatDateTimeRange } = useFormat();
   const openItem = useOpenAgendaItem();
-  const { tone, icon } = agendaLooks[item.kind];
+  const { tone, icon } = agendaStyles[item.kind];
   const { color } = tones[tone];
   const borderLeftColor = useColors()[color];
   const isShort = endMinute - startMinute < MIN_TWO_LINE_MINUTES;

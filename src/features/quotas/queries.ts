@@ -3,7 +3,14 @@ import type { Database } from '@/database/database';
 import { listRecords } from '@/database/read-records';
 import { useOwnClientIds } from '@/features/clients/queries';
 import { useFormat } from '@/i18n/use-format';
-import { addDays, getLastDayOfMonth, type Day, type Month } from '@/lib/dates';
+import {
+  addDays,
+  getFirstDayOfMonth,
+  getLastDayOfMonth,
+  getMonthOfDay,
+  type Day,
+  type Month,
+} from '@/lib/dates';
 import { useCacheQuery } from '@/session/queries';
 
 import { getApprovedMinutes, getCurrentUsage, type QuotaTerms, type QuotaUsage } from './usage';
@@ -71,13 +78,13 @@ export function listMonthQuotas(database: Database, month: Month) {
        data ->> 'quotaPeriod' AS quotaPeriod, data ->> 'quotaMinutes' AS quotaMinutes,
        coalesce(data ->> ?, 0) AS usedMinutes
      FROM records WHERE entity = 'service_quota' AND start_at <= ? AND end_at >= ?`,
-    [`$.usedMinutesByMonth."${month}"`, getLastDayOfMonth(month), `${month}-01`],
+    [`$.usedMinutesByMonth."${month}"`, getLastDayOfMonth(month), getFirstDayOfMonth(month)],
   );
 }
 
 /** This month's billable and approved minutes across all clients that the user reads. */
 export function useMonthBillingSummary() {
-  const month = useFormat().today.slice(0, 7);
+  const month = getMonthOfDay(useFormat().today);
   return useCacheQuery({
     key: ['monthBillingSummary', month],
     topics: ['service_quota'],

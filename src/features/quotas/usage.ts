@@ -1,5 +1,14 @@
 import type { ServiceQuota } from '@/api/schema';
-import { addDays, getDaysBetween, getLastDayOfMonth, getWeekStart, type Day, type Month } from '@/lib/dates';
+import {
+  addDays,
+  getDaysBetween,
+  getFirstDayOfMonth,
+  getLastDayOfMonth,
+  getMonthOfDay,
+  getWeekStart,
+  type Day,
+  type Month,
+} from '@/lib/dates';
 
 const NEARLY_USED_PERCENT = 90;
 const ENDING_DAY_COUNT = 28;
@@ -25,7 +34,7 @@ function getUsedMinutes(quota: ServiceQuota, today: Day): number {
     case 'week':
       return quota.usedMinutesByWeek[getWeekStart(today)] ?? 0;
     case 'month':
-      return quota.usedMinutesByMonth[today.slice(0, 7)] ?? 0;
+      return quota.usedMinutesByMonth[getMonthOfDay(today)] ?? 0;
     case 'total':
       return Object.values(quota.usedMinutesByMonth).reduce((sum, minutes) => sum + minutes, 0);
   }
@@ -55,7 +64,7 @@ export function getCurrentUsage(quotas: ServiceQuota[], today: Day): QuotaUsage 
 /** The share of a quota that falls into a month that it touches. Weekly and total quotas are divided by days. */
 export function getApprovedMinutes(quota: QuotaTerms, month: Month): number {
   if (quota.quotaPeriod === 'month') return quota.quotaMinutes;
-  const [monthStart, monthEnd] = [`${month}-01`, getLastDayOfMonth(month)];
+  const [monthStart, monthEnd] = [getFirstDayOfMonth(month), getLastDayOfMonth(month)];
   const firstDay = quota.validFrom > monthStart ? quota.validFrom : monthStart;
   const lastDay = quota.validUntil < monthEnd ? quota.validUntil : monthEnd;
   const periodDayCount =
