@@ -69,10 +69,10 @@ export function Button({
   const colors = useColors();
   const stackedClasses = useStackedButtonClasses();
   const isOnHero = variant === 'accent' || variant === 'onHero';
-  const disabledLook = isOnHero
+  const disabledStyle = isOnHero
     ? variants.onHero
     : ({ className: 'bg-surface-muted', color: 'foreground-muted' } as const);
-  const look = isDisabled ? disabledLook : variants[variant];
+  const variantStyle = isDisabled ? disabledStyle : variants[variant];
   return (
     <Pressable
       role="button"
@@ -83,18 +83,18 @@ export function Button({
       className={joinClasses(
         'flex-row items-center justify-center gap-2 rounded-full px-4 py-2 active:opacity-70',
         size === 'small' ? 'min-h-11' : 'min-h-[50px]',
-        look.className,
+        variantStyle.className,
         stackedClasses,
         isDisabled && 'opacity-70',
         className,
       )}
     >
       {isLoading ? (
-        <ActivityIndicator color={colors[look.color]} />
+        <ActivityIndicator color={colors[variantStyle.color]} />
       ) : (
-        icon && <Icon name={icon} size={18} color={look.color} />
+        icon && <Icon name={icon} size={18} color={variantStyle.color} />
       )}
-      <Text weight="bold" color={look.color} className="shrink text-center">
+      <Text weight="bold" color={variantStyle.color} className="shrink text-center">
         {label}
       </Text>
     </Pressable>
@@ -117,7 +117,7 @@ export function IconButton({
   isDisabled,
   className,
 }: IconButtonProps) {
-  const look = variants[variant];
+  const variantStyle = variants[variant];
   return (
     <Pressable
       role="button"
@@ -127,12 +127,12 @@ export function IconButton({
       className={joinClasses(
         'h-11 w-11 items-center justify-center active:opacity-70',
         variant === 'outline' ? 'rounded-control' : 'rounded-full',
-        look.className,
+        variantStyle.className,
         isDisabled && 'opacity-40',
         className,
       )}
     >
-      <Icon name={icon} size={21} color={look.color} />
+      <Icon name={icon} size={21} color={variantStyle.color} />
       {badgeCount > 0 && (
         <View className="absolute -right-1.5 -top-1.5 h-5 min-w-5 items-center justify-center rounded-full bg-danger px-1">
           <Text variant="small" weight="heavy" color="surface" allowFontScaling={false}>
