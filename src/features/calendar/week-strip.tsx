@@ -1,7 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 import { CalendarProvider, WeekCalendar, type DateData } from 'react-native-calendars';
 
-import type { Day } from '@/lib/dates';
+import { getDaysBetween, getWeekStart, type Day } from '@/lib/dates';
 
 import { useCalendarState } from './calendar-context';
 import { DayCell } from './day-cell';
@@ -10,12 +10,20 @@ import { GRID_INSETS } from './time-grid';
 const STRIP_HEIGHT = 62;
 const THEME = { calendarBackground: 'transparent' };
 
+/** WeekCalendar mounts 13 weeks at once. A swipe can reveal only the two beside the selected one. */
+function NearbyDay({ date, variant }: { date?: DateData; variant: 'strip' | 'week' }) {
+  const { selectedDay } = useCalendarState();
+  if (!date) return null;
+  const dayDistance = Math.abs(getDaysBetween(getWeekStart(selectedDay), getWeekStart(date.dateString)));
+  return dayDistance <= 7 ? <DayCell day={date.dateString} variant={variant} /> : null;
+}
+
 function StripDay({ date }: { date?: DateData }) {
-  return date ? <DayCell day={date.dateString} variant="strip" /> : null;
+  return <NearbyDay date={date} variant="strip" />;
 }
 
 function ColumnDay({ date }: { date?: DateData }) {
-  return date ? <DayCell day={date.dateString} variant="week" /> : null;
+  return <NearbyDay date={date} variant="week" />;
 }
 
 interface WeekStripProps {
