@@ -10,6 +10,8 @@ declare global {
   interface Window {
     /** Lets the screenshot run wait for queries, and the benchmark time them. */
     previewSqlActivity: { isRunning: boolean; lastEndMs: number; totalMs: number };
+    /** Once the benchmark sets this, each read adds a function that repeats it. */
+    previewRecordedReads?: (() => Promise<unknown>)[];
   }
 }
 
@@ -19,6 +21,8 @@ function recordActivity(connection: SqlConnection): SqlConnection {
   return {
     ...connection,
     async query(sql, parameters) {
+      if (sql.startsWith('SELECT'))
+        window.previewRecordedReads?.push(() => connection.query(sql, parameters));
       const startMs = performance.now();
       activity.isRunning = true;
       try {
