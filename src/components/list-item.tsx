@@ -7,7 +7,7 @@ import { Text } from './text';
 import { useHasLargeText } from './use-has-large-text';
 
 /** Keeps a word of 19 letters, such as "Kinderschutzhinweis", on one line. */
-const MAX_TITLE_FONT_SCALE = 1.8;
+export const MAX_TITLE_FONT_SCALE = 1.8;
 
 interface ListItemProps {
   title: string;

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/avatar';
-import { Button, IconButton } from '@/components/button';
+import { Button, IconButton, useStackedButtonClasses } from '@/components/button';
 import { HeroCard, ListGroup } from '@/components/card';
+import { joinClasses } from '@/components/class-names';
 import { Icon } from '@/components/icon';
 import { ListItem } from '@/components/list-item';
 import { Pill } from '@/components/pill';
@@ -95,14 +96,16 @@ export function EditEntryButton({ entry }: { entry: Entry }) {
 export function VisitButtons({ clientId, assignmentId }: { clientId: string; assignmentId?: string }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const stackedClasses = useStackedButtonClasses();
   return (
     <>
       <StartTimerButton clientId={clientId} assignmentId={assignmentId} className="flex-1" />
-      <Button
-        label={t('calendar.document')}
-        onPress={() => navigate('DocumentationEditor', { clientId, assignmentId })}
-        className="flex-1 self-start"
-      />
+      <View className={joinClasses('flex-1', stackedClasses)}>
+        <Button
+          label={t('calendar.document')}
+          onPress={() => navigate('DocumentationEditor', { clientId, assignmentId })}
+        />
+      </View>
     </>
   );
 }

@@ -110,7 +110,7 @@ function Viewfinder({ onPhoto, onClose }: CameraOverlayProps) {
           )}
         </View>
       </View>
-      <ButtonRow className="min-h-28 content-center items-center justify-center px-4">
+      <ButtonRow className="min-h-28 content-center items-center justify-center px-4 py-3">
         {photo ? (
           <>
             <Button label={t('files.retake')} variant="onHero" onPress={discardPhoto} className="flex-1" />

@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import type { Task } from '@/api/schema';
 import { joinClasses } from '@/components/class-names';
 import { Icon } from '@/components/icon';
+import { MAX_TITLE_FONT_SCALE } from '@/components/list-item';
 import { PendingMark, Pill } from '@/components/pill';
 import { Text } from '@/components/text';
 import { useHasLargeText } from '@/components/use-has-large-text';
@@ -58,7 +59,12 @@ export function TaskRow({ task, hidesClient, isGrouped = false }: TaskRowProps) 
         )}
       >
         <View className={hasLargeText ? 'w-full' : 'flex-1'}>
-          <Text weight="bold" color={task.done ? 'foreground-muted' : 'foreground'} numberOfLines={3}>
+          <Text
+            weight="bold"
+            color={task.done ? 'foreground-muted' : 'foreground'}
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {task.title}
           </Text>
           {!!subtitle && (
